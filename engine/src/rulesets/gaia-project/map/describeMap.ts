@@ -1,0 +1,94 @@
+import type { DeepSpacePlacement, Placement, Setup } from "../../../model/setup";
+import { boardFor } from "./board";
+import { type Hex, SECTOR_HEXES, shifted, turned } from "./hex";
+import { DEEP_SPACE_FACES, interspaceSetFor, type PlanetType, SECTOR_FACES } from "./tiles";
+
+export interface Planet {
+  hex: Hex;
+  type: PlanetType;
+}
+
+export interface MapTile {
+  hexes: readonly Hex[];
+  planets: Planet[];
+}
+
+export interface NumberedTile extends MapTile {
+  id: string;
+  number: string;
+  isOutlined: boolean;
+  /** A hex with no planet, on which a drawing can put the number. */
+  numberHex: Hex;
+}
+
+export type PlacedSector = NumberedTile & Pick<Placement, "position" | "rotation">;
+
+/** Everything on the map, in board coordinates. */
+export interface MapDescription {
+  sectors: PlacedSector[];
+  deepSpace: NumberedTile[];
+  interspaces: MapTile[];
+  ships: { id: string; hex: Hex }[];
+}
+
+export function describeMap({ settings, mapLayout, lostFleet }: Setup): MapDescription {
+  const { centers, holes, deepSpaceSlots } = boardFor(settings).layout;
+  const { ships, others } = interspaceSetFor(settings.playerCount);
+  const contents = holes.map((hex, hole) => ({ hex, content: lostFleet?.interspaces[hole] }));
+  return {
+    sectors: (mapLayout ?? []).flatMap((placement) => {
+      const center = centers[placement.position];
+      return center ? [describeSector(placement, center)] : [];
+    }),
+    deepSpace: deepSpaceSlots.flatMap((hexes, slot) => {
+      const placement = lostFleet?.deepSpace[slot];
+      return placement ? describeDeepSpace(placement, hexes) : [];
+    }),
+    interspaces: contents.map(({ hex, content }) => ({
+      hexes: [hex],
+      planets: planetOn(
+        hex,
+        others.find((other) => other === content)
+      ),
+    })),
+    ships: ships.flatMap((id) =>
+      contents.filter(({ content }) => content === id).map(({ hex }) => ({ id, hex }))
+    ),
+  };
+}
+
+function describeSector({ sectorId, position, rotation }: Placement, center: Hex): PlacedSector {
+  return {
+    id: sectorId,
+    number: printedNumber(sectorId),
+    isOutlined: sectorId.endsWith("-outlined"),
+    numberHex: center,
+    position,
+    rotation,
+    hexes: SECTOR_HEXES.map((hex) => shifted(center, hex)),
+    planets: (SECTOR_FACES.get(sectorId) ?? []).map(([q, r, type]) => ({
+      hex: shifted(center, turned([q, r], rotation)),
+      type,
+    })),
+  };
+}
+
+function describeDeepSpace(placement: DeepSpacePlacement, hexes: readonly Hex[]): NumberedTile[] {
+  const { tileId, side, rotation } = placement;
+  const face = DEEP_SPACE_FACES.get(tileId)?.[side] ?? [];
+  const contentAt = (index: number): PlanetType | "empty" | undefined =>
+    face[(index + hexes.length - rotation) % hexes.length];
+  const numberHex = hexes.find((_, index) => contentAt(index) === "empty");
+  if (!numberHex) return [];
+  const planets = hexes.flatMap((hex, index) => planetOn(hex, contentAt(index)));
+  const isOutlined = side === "outlined";
+  return [{ id: tileId, number: printedNumber(tileId), isOutlined, numberHex, hexes, planets }];
+}
+
+function planetOn(hex: Hex, content: PlanetType | "empty" = "empty"): Planet[] {
+  return content === "empty" ? [] : [{ hex, type: content }];
+}
+
+function printedNumber(id: string): string {
+  return id.replace(/\D/g, "");
+}
