@@ -1,0 +1,85 @@
+import {
+  canDraw,
+  checkSettings,
+  type Fault,
+  faultsOfIssues,
+  type Game,
+  readGame,
+  settingsFor,
+} from "@randomizer/engine";
+import * as v from "valibot";
+import { type Cover, coverSchema, type Emblem, emblemSchema } from "../art/schema";
+
+/** A game as the app receives it, with the artwork that its URLs stand for. */
+export interface CatalogueEntry {
+  game: Game;
+  cover: Cover;
+  /** By component id. */
+  emblems: Map<string, Emblem>;
+}
+
+export type GameFileReading = { ok: true; entry: CatalogueEntry } | { ok: false; faults: Fault[] };
+
+/** What a data file has besides a `Game`. The engine checks the rest. */
+const artSchema = v.looseObject({
+  id: v.string(),
+  cover: coverSchema,
+  /** By component type: what a component's own emblem does not say. */
+  emblems: v.optional(v.record(v.string(), emblemSchema), {}),
+  expansions: v.optional(v.array(v.looseObject({})), []),
+  components: v.array(
+    v.looseObject({ id: v.string(), type: v.string(), emblem: v.optional(emblemSchema) })
+  ),
+});
+
+export function readGameFile(content: unknown): GameFileReading {
+  const parsed = v.safeParse(artSchema, content);
+  if (!parsed.success) return { ok: false, faults: faultsOfIssues(parsed.issues) };
+  const { id: gameId, cover, emblems, expansions, components } = parsed.output;
+
+  const reading = readGame({
+    ...parsed.output,
+    coverUrl: `/art/${gameId}.svg`,
+    expansions: expansions.map((expansion) => ({ ...expansion, gameId })),
+    components: components.map((piece) => ({
+      ...piece,
+      gameId,
+      imageUrl: `/art/${gameId}/${piece.id}.svg`,
+    })),
+  });
+  if (!reading.ok) return reading;
+  const { game } = reading;
+  const faults = [...missingWords(game), ...undrawableCounts(game)];
+  if (faults.length > 0) return { ok: false, faults };
+
+  const emblemsById = new Map(
+    components.map(({ id, type, emblem }) => [id, { ...emblems[type], ...emblem }])
+  );
+  return { ok: true, entry: { game, cover, emblems: emblemsById } };
+}
+
+/** The app has no words of its own for a recipe's steps and types. */
+function missingWords({ recipe, headings, terms }: Game): Fault[] {
+  return (recipe?.steps ?? []).flatMap(({ key, type, bundledBy = type }, index) => {
+    const field = `recipe.steps.${index}`;
+    const faults = [...new Set([type, bundledBy])]
+      .filter((term) => !Object.hasOwn(terms, term))
+      .map((term) => ({ field, message: `"terms" has no entry for "${term}"` }));
+    const hasHeading = headings.some((heading) => heading.key === key);
+    return hasHeading
+      ? faults
+      : [...faults, { field, message: `"headings" has no entry for "${key}"` }];
+  });
+}
+
+function undrawableCounts(game: Game): Fault[] {
+  if (!canDraw(game)) return [{ field: "ruleset", message: `Unknown ruleset "${game.ruleset}"` }];
+  const faults: Fault[] = [];
+  for (let playerCount = game.minPlayers; playerCount <= game.maxPlayers; playerCount++) {
+    for (const problem of checkSettings(game, { ...settingsFor(game), playerCount })) {
+      const message = `Cannot draw for ${playerCount} with every box on: ${JSON.stringify(problem)}`;
+      faults.push({ field: "components", message });
+    }
+  }
+  return faults;
+}
