@@ -37,6 +37,7 @@ export default defineConfig(
       "import/no-named-as-default-member": "off",
     },
   },
+  { files: ["backend/**", "frontend/*.js"], rules: { "expo/no-env-var-destructuring": "off" } },
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   zone(["engine/**"], "^(?!\\.|valibot$)|/(backend|frontend)/", "The engine stands alone."),
   zone(["backend/**"], "(^|/)frontend(/|$)", "The server shares only the engine with the app."),

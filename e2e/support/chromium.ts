@@ -1,0 +1,18 @@
+import { existsSync } from "node:fs";
+import { chromium, type LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** The `CHROMIUM` setting, else a browser on PATH, else Playwright's own if it is installed. */
+export function findChromium(): string | undefined {
+  if (process.env.CHROMIUM) return process.env.CHROMIUM;
+  const onPath = NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  return onPath ?? [chromium.executablePath()].find(existsSync);
+}
+
+export function launchOptions(): LaunchOptions {
+  return { executablePath: findChromium() };
+}
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };

@@ -1,0 +1,35 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.setuprandomizer";
+const NIGHT = "#0e0e13";
+
+const config: ExpoConfig = {
+  name: "Setup Randomizer",
+  slug: "board-game-setup-randomizer",
+  version: "1.0.0",
+  scheme: "setuprandomizer",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: NIGHT },
+    // Expo's template and libraries ask for these; the app needs only the network.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [["expo-localization", { supportedLocales: ["en", "ko"] }]],
+  extra: {
+    apiUrl: process.env.API_URL,
+    publicUrl: process.env.PUBLIC_URL,
+    devServerPort: process.env.PORT || "3000",
+  },
+};
+
+export default config;

@@ -1,0 +1,122 @@
+import { shipCargoOf } from "@randomizer/engine";
+import { Fragment, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { themedStyles } from "../../theme/theme";
+import { AppText } from "../shared/AppText";
+import { Artwork } from "../shared/Artwork";
+import { Block } from "./Block";
+import { GridRow } from "./GridRow";
+import { NumberedKey, NumberedRows } from "./NumberedPieces";
+import { PieceRow } from "./PieceRow";
+import { PieceTile } from "./PieceTile";
+import type { BlockProps, Piece } from "./resultReader";
+import { SectionBlock } from "./SectionBlock";
+
+const TRACKS = 6;
+const TRACKS_ABREAST = 3;
+
+export function ResearchBoard({ reader }: BlockProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const standard = reader.piecesOf("standardTech");
+  const advanced = reader.piecesOf("advancedTech");
+  const tracks = reader.placesOf("standardTech");
+  const tileRow = (pieces: Piece[], start: number): ReactNode => (
+    <GridRow>
+      {pieces.slice(start, start + TRACKS_ABREAST).map((piece, index) => (
+        <PieceTile key={index} piece={piece} />
+      ))}
+    </GridRow>
+  );
+  const labelRow = (labels: string[]): ReactNode => (
+    <GridRow>
+      {labels.map((label) => (
+        <AppText key={label} variant="tag" tone="primary" style={styles.track}>
+          {label}
+        </AppText>
+      ))}
+    </GridRow>
+  );
+
+  return (
+    <Block id="research" title={t("gaia.research")} notes={[t("gaia.researchHint")]}>
+      {[0, TRACKS_ABREAST].map((start) => (
+        <Fragment key={start}>
+          {labelRow(tracks.slice(start, start + TRACKS_ABREAST))}
+          {tileRow(advanced, start)}
+          {tileRow(standard, start)}
+        </Fragment>
+      ))}
+      {labelRow([t("gaia.lowerRow")])}
+      {tileRow(standard, TRACKS)}
+    </Block>
+  );
+}
+
+export function RoundTrack({ reader, sectionKey }: BlockProps): ReactNode {
+  const rows = [reader.piecesOf(sectionKey)];
+  return (
+    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+      <NumberedRows rows={rows} />
+      <NumberedKey rows={rows} />
+    </Block>
+  );
+}
+
+export function ScoringExtension(props: BlockProps): ReactNode {
+  const { t } = useTranslation();
+  const tech = props.reader.piecesOf("advancedTech")[TRACKS];
+  return (
+    <SectionBlock {...props}>
+      {tech && <PieceRow piece={tech} place={t("gaia.extensionTech")} />}
+    </SectionBlock>
+  );
+}
+
+export function Spaceships({ reader }: BlockProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Block id="ships" title={t("gaia.ships")}>
+      {shipCargoOf(reader.setup).map(({ shipId, cargo }) => (
+        <Fragment key={shipId}>
+          <View style={styles.ship}>
+            <Artwork path={reader.piece(shipId).imageUrl} size="small" />
+            <AppText variant="heading" level={4}>
+              {reader.piece(shipId).name}
+            </AppText>
+          </View>
+          {cargo.map(({ key, componentIds }) =>
+            componentIds.map((id, index) => (
+              <PieceRow
+                key={`${key} ${index}`}
+                piece={reader.piece(id)}
+                place={reader.titleOf(key)}
+              />
+            ))
+          )}
+        </Fragment>
+      ))}
+    </Block>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    flexGrow: 1,
+    paddingVertical: 6,
+    borderRadius: 8,
+    overflow: "hidden",
+    textAlign: "center",
+    backgroundColor: colors.page,
+  },
+  ship: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: 8,
+    borderRadius: 12,
+    backgroundColor: colors.page,
+  },
+}));

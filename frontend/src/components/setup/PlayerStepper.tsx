@@ -1,0 +1,54 @@
+import { type Game, playerRange, type SetupSettings } from "@randomizer/engine";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { AppText } from "../shared/AppText";
+import { IconButton } from "../shared/IconButton";
+import { Row } from "../shared/Row";
+
+interface Props {
+  game: Game;
+  settings: SetupSettings;
+  onChange: (playerCount: number) => void;
+}
+
+export function PlayerStepper({ game, settings, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const words = useCatalogueWords();
+  const { playerCount: count, enabledExpansionIds } = settings;
+  const { min, max, limitedBy } = playerRange(game, enabledExpansionIds);
+  const limit =
+    limitedBy && count === max
+      ? t("setup.playersLimited", { max, expansion: words.name(limitedBy) })
+      : undefined;
+
+  return (
+    <Row label={t("setup.players")} hint={limit}>
+      <View style={styles.stepper}>
+        <IconButton
+          outlined
+          icon="remove"
+          label={t("setup.fewerPlayers")}
+          disabled={count <= min}
+          onPress={() => onChange(count - 1)}
+        />
+        <AppText testID="player-count" variant="number" aria-live="polite" style={styles.count}>
+          {count}
+        </AppText>
+        <IconButton
+          outlined
+          icon="add"
+          label={t("setup.morePlayers")}
+          disabled={count >= max}
+          onPress={() => onChange(count + 1)}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: "row", alignItems: "center", paddingVertical: 4 },
+  count: { minWidth: 44, fontSize: 28, lineHeight: 34, textAlign: "center" },
+});

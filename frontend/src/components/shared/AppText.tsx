@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+import type { Palette } from "../../theme/palettes";
+import { themedStyles, useTheme } from "../../theme/theme";
+import type { TextVariant } from "../../theme/typography";
+
+const TONES = [
+  "text",
+  "quiet",
+  "primary",
+  "error",
+  "success",
+  "onFill",
+] as const satisfies (keyof Palette)[];
+export type Tone = (typeof TONES)[number];
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** Makes the text a heading for screen readers. */
+  level?: 1 | 2 | 3 | 4;
+}
+
+export function AppText({
+  variant = "body",
+  tone = "text",
+  level,
+  style,
+  ...props
+}: Props): ReactNode {
+  const { type } = useTheme();
+  const tones = useTones();
+  const heading = level && { role: "heading" as const, "aria-level": level };
+  return <Text {...heading} {...props} style={[type[variant], tones[tone], style]} />;
+}
+
+const useTones = themedStyles((colors) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }]))
+);

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import { themedStyles } from "../../theme/theme";
+import { Gradient } from "./Gradient";
+
+interface Props extends ViewProps {
+  /** A gradient strip along the top edge. */
+  striped?: boolean;
+}
+
+export function Card({ striped, style, children, ...props }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.card, style]}>
+      {striped && <Gradient to="secondary" style={styles.strip} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { borderRadius: 24, overflow: "hidden", backgroundColor: colors.raised },
+  strip: { position: "absolute", top: 0, left: 0, right: 0, height: 3 },
+}));

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { themedStyles, useTheme } from "../../theme/theme";
+import { AppText } from "./AppText";
+import { Gradient } from "./Gradient";
+import { Tappable, type TappableProps } from "./Tappable";
+
+interface Props extends TappableProps {
+  label: string;
+  /** The one action that a screen or dialog is for. */
+  main?: boolean;
+  busy?: boolean;
+}
+
+export function Pill({ label, main, busy, style, ...props }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const tone = main ? "onFill" : "text";
+  return (
+    <Tappable
+      aria-busy={busy}
+      {...props}
+      pressedStyle={styles.pressed}
+      style={[styles.pill, main ? styles.main : styles.outlined, style]}
+    >
+      {main && <Gradient to="fillEnd" style={StyleSheet.absoluteFill} />}
+      {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
+      <AppText variant="button" tone={tone} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pill: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingVertical: 12,
+    paddingHorizontal: 20,
+    borderRadius: 999,
+    overflow: "hidden",
+  },
+  main: { backgroundColor: colors.fillEnd },
+  outlined: { borderWidth: 1, borderColor: colors.outline },
+  pressed: { transform: [{ scale: 0.96 }] },
+  label: { flexShrink: 1, textAlign: "center" },
+}));

@@ -1,0 +1,87 @@
+import { findToken, isIntactToken } from "@randomizer/engine";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { GameList } from "../components/home/GameList";
+import { SearchField } from "../components/home/SearchField";
+import { EmptyState } from "../components/shared/EmptyState";
+import { IconButton } from "../components/shared/IconButton";
+import { Pill } from "../components/shared/Pill";
+import { useCatalogueWords } from "../i18n/catalogueWords";
+import type { ScreenProps } from "../navigation/routes";
+import { useCatalogueStore } from "../store/catalogueStore";
+import { toggleFavorite, useUserStore } from "../store/userStore";
+import { searchGames } from "../utils/searchGames";
+import { NoCatalogue } from "./parts/NoCatalogue";
+import { Screen } from "./parts/Screen";
+
+export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
+  const { t } = useTranslation();
+  const hasGames = useCatalogueStore(({ games }) => games.length > 0);
+  const settings = (
+    <IconButton
+      icon="settings"
+      label={t("settings.title")}
+      onPress={() => navigation.navigate("Settings")}
+    />
+  );
+  return (
+    <Screen title={t("app.name")} action={settings}>
+      {hasGames ? <Catalogue navigation={navigation} /> : <NoCatalogue />}
+    </Screen>
+  );
+}
+
+function Catalogue({ navigation }: Pick<ScreenProps<"Home">, "navigation">): ReactNode {
+  const { t } = useTranslation();
+  const words = useCatalogueWords();
+  const games = useCatalogueStore((state) => state.games);
+  const favorites = useUserStore((state) => state.favorites);
+  const [query, setQuery] = useState("");
+
+  const sorted = useMemo(() => {
+    const { compare } = new Intl.Collator(words.language, { numeric: true });
+    return [...games].sort((a, b) => compare(words.title(a), words.title(b)));
+  }, [games, words]);
+  const openGame = useCallback(
+    (gameId: string) => navigation.navigate("GameSetup", { gameId }),
+    [navigation]
+  );
+
+  function openLink(token: string): void {
+    setQuery("");
+    navigation.navigate("SharedSetup", { token });
+  }
+
+  // A whole link opens as soon as it is pasted. A damaged one may still be being typed.
+  function search(text: string): void {
+    const token = findToken(text);
+    if (token && isIntactToken(token)) openLink(token);
+    else setQuery(text);
+  }
+
+  const matches = searchGames(sorted, query);
+  const damagedToken = findToken(query);
+  const nothingFound = damagedToken ? (
+    <EmptyState icon="link" title={t("home.linkFound")}>
+      <Pill main label={t("home.openLink")} onPress={() => openLink(damagedToken)} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="search-off" title={t("home.noMatch")} hint={t("home.noMatchHint")} />
+  );
+
+  return (
+    <>
+      <SearchField query={query} onChange={search} />
+      {matches.length > 0 ? (
+        <GameList
+          games={matches}
+          favorites={favorites}
+          onOpen={openGame}
+          onToggleFavorite={toggleFavorite}
+        />
+      ) : (
+        nothingFound
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { type Game, readGame } from "@randomizer/engine";
+import { parseJson } from "../utils/parseJson";
+import { readStorage } from "./readStorage";
+
+const PREFIX = "catalogue/1/";
+const GAME_PREFIX = `${PREFIX}game/`;
+
+// Android cannot read back an entry over about 2 MB, and holds 6 MB in all, the user's included.
+const MAX_ENTRY_BYTES = 1_500_000;
+const MAX_TOTAL_BYTES = 4_000_000;
+
+/** A game with the JSON it was read from, which shows at a glance whether it has changed. */
+export interface CachedGame {
+  game: Game;
+  json: string;
+}
+
+export async function readCache(): Promise<CachedGame[]> {
+  const { texts } = await readStorage(GAME_PREFIX);
+  return [...texts.values()].flatMap((json) => {
+    const reading = readGame(parseJson(json));
+    return reading.ok ? [{ game: reading.game, json }] : [];
+  });
+}
+
+/** Stores the games that are not among `stored`, and drops those that are gone or do not fit. */
+export async function writeCache(
+  games: readonly CachedGame[],
+  stored: readonly CachedGame[]
+): Promise<void> {
+  let totalBytes = 0;
+  const fitting = games.filter(({ json }) => {
+    const bytes = new TextEncoder().encode(json).length;
+    const fits = bytes <= MAX_ENTRY_BYTES && totalBytes + bytes <= MAX_TOTAL_BYTES;
+    if (fits) totalBytes += bytes;
+    return fits;
+  });
+  const wanted = new Map(fitting.map((cached) => [GAME_PREFIX + cached.game.id, cached]));
+
+  const keys = await AsyncStorage.getAllKeys();
+  const unwanted = keys.filter((key) => key.startsWith(GAME_PREFIX) && !wanted.has(key));
+  if (unwanted.length > 0) await AsyncStorage.multiRemove(unwanted);
+  const changed = [...wanted].filter(
+    ([key, cached]) => !keys.includes(key) || !stored.includes(cached)
+  );
+  await AsyncStorage.multiSet([
+    ...changed.map(([key, { json }]): [string, string] => [key, json]),
+    [`${PREFIX}fetchedAt`, new Date().toISOString()],
+  ]);
+}

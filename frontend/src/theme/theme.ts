@@ -1,0 +1,37 @@
+import { createContext, useContext } from "react";
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
+import type { Language } from "../i18n";
+import { type Palette, palettes, type Scheme } from "./palettes";
+import { type TextVariant, typographyFor } from "./typography";
+
+/** The least size of anything that can be tapped. */
+export const TOUCH_SIZE = 44;
+export const GUTTER = 16;
+
+export interface Theme {
+  colors: Palette;
+  type: Record<TextVariant, TextStyle>;
+}
+
+export function createTheme(scheme: Scheme, language: Language): Theme {
+  return { colors: palettes[scheme], type: StyleSheet.create(typographyFor(language)) };
+}
+
+export const ThemeContext = createContext<Theme>(createTheme("light", "en"));
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Makes a hook for styles that depend on the theme. They are built once per theme. */
+export function themedStyles<T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (colors: Palette) => T
+): () => T {
+  const built = new WeakMap<Palette, T>();
+  return function useStyles(): T {
+    const { colors } = useTheme();
+    const styles = built.get(colors) ?? StyleSheet.create(build(colors));
+    built.set(colors, styles);
+    return styles;
+  };
+}
