@@ -1,6 +1,6 @@
-import { fileURLToPath } from "node:url";
 import { chromium } from "@playwright/test";
 import { launchOptions } from "../support/chromium";
+import { fromRoot } from "../support/paths";
 
 const NIGHT = "#0e0e13";
 
@@ -32,7 +32,7 @@ for (const { file, size, margin, background } of ICONS) {
     `<body style="margin:0;background:${background}"><svg display="block" viewBox="${viewBox}">${DIE}</svg>`
   );
   await page.screenshot({
-    path: fileURLToPath(new URL(`../../frontend/assets/${file}`, import.meta.url)),
+    path: fromRoot(`frontend/assets/${file}`),
     omitBackground: true,
   });
 }

@@ -6,9 +6,12 @@ import { backdrop, svgDocument } from "./svg";
 const DARK = "#14141a";
 const LIGHT = "#ffffff";
 
+/** Keeps a black emblem from vanishing on a dark theme. */
+const RIM = `<rect width="100" height="100" rx="23" fill="none" stroke="${LIGHT}" stroke-opacity="0.2" stroke-width="5"/>`;
+
 export function drawEmblem({ color = "#435267", icon, badge, label }: Emblem): string {
   const ink = isBright(color) ? DARK : LIGHT;
-  const parts = [backdrop(color)];
+  const parts = [backdrop(color), RIM];
   if (icon) {
     const sharesSpace = Boolean(label ?? badge);
     parts.push(sharesSpace ? iconMarkup(icon, 44, 42, 64, ink) : iconMarkup(icon, 50, 50, 74, ink));

@@ -50,7 +50,9 @@ export function InnovationBoard({ reader, sectionKey }: BlockProps): ReactNode {
           ))}
         </GridRow>
       ))}
-      <View style={styles.rule} />
+      <AppText variant="tag" tone="quiet" style={styles.keyTitle}>
+        {t("innovation.key")}
+      </AppText>
       <NumberedKey rows={innovations} />
     </Block>
   );
@@ -68,19 +70,24 @@ export function ScoringTiles({ reader, sectionKey }: BlockProps): ReactNode {
         return (
           <View key={index} testID="piece" style={styles.scoring}>
             <Artwork path={imageUrl} />
-            <View style={styles.half}>
+            <View style={styles.words}>
               <AppText variant="tag" tone="primary">
                 {places[index]}
               </AppText>
-              <AppText variant="strong">{left}</AppText>
-            </View>
-            <View style={[styles.half, styles.rightHalf]}>
-              <AppText variant="detail">{right}</AppText>
-              {index + 1 === LAST_ROUND && (
-                <AppText variant="caption" tone="quiet">
-                  {t("innovation.covered")}
+              <View style={styles.halves}>
+                <AppText variant="strong" style={styles.half}>
+                  {left}
                 </AppText>
-              )}
+                <AppText variant="detail" style={[styles.half, styles.rightHalf]}>
+                  {right}
+                  {index + 1 === LAST_ROUND && (
+                    <AppText
+                      variant="caption"
+                      tone="quiet"
+                    >{`\n${t("innovation.covered")}`}</AppText>
+                  )}
+                </AppText>
+              </View>
             </View>
           </View>
         );
@@ -111,9 +118,11 @@ export function SoloTerrains({ reader, sectionKey }: BlockProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   discipline: { flexGrow: 1, paddingVertical: 4, borderBottomWidth: 4 },
   disciplineName: { marginHorizontal: -2, textAlign: "center" },
-  rule: { height: 1, backgroundColor: colors.hairline },
+  keyTitle: { paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.hairline },
   scoring: { flexDirection: "row", alignItems: "center", gap: 10 },
-  half: { flex: 1 },
+  words: { flex: 1 },
+  halves: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, rowGap: 2 },
+  half: { flexGrow: 1, flexBasis: 115 },
   rightHalf: { paddingLeft: 10, borderLeftWidth: 1, borderLeftColor: colors.outline },
   factions: {
     gap: 8,

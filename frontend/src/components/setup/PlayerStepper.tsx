@@ -1,8 +1,9 @@
 import { type Game, playerRange, type SetupSettings } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { GUTTER, themedStyles } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { Row } from "../shared/Row";
@@ -16,6 +17,7 @@ interface Props {
 export function PlayerStepper({ game, settings, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useCatalogueWords();
+  const styles = useStyles();
   const { playerCount: count, enabledExpansionIds } = settings;
   const { min, max, limitedBy } = playerRange(game, enabledExpansionIds);
   const limit =
@@ -24,31 +26,39 @@ export function PlayerStepper({ game, settings, onChange }: Props): ReactNode {
       : undefined;
 
   return (
-    <Row label={t("setup.players")} hint={limit}>
-      <View style={styles.stepper}>
-        <IconButton
-          outlined
-          icon="remove"
-          label={t("setup.fewerPlayers")}
-          disabled={count <= min}
-          onPress={() => onChange(count - 1)}
-        />
-        <AppText testID="player-count" variant="number" aria-live="polite" style={styles.count}>
-          {count}
+    <>
+      <Row label={t("setup.players")}>
+        <View style={styles.stepper}>
+          <IconButton
+            outlined
+            icon="remove"
+            label={t("setup.fewerPlayers")}
+            disabled={count <= min}
+            onPress={() => onChange(count - 1)}
+          />
+          <AppText testID="player-count" variant="number" aria-live="polite" style={styles.count}>
+            {count}
+          </AppText>
+          <IconButton
+            outlined
+            icon="add"
+            label={t("setup.morePlayers")}
+            disabled={count >= max}
+            onPress={() => onChange(count + 1)}
+          />
+        </View>
+      </Row>
+      {limit && (
+        <AppText role="status" variant="detail" style={styles.limit}>
+          {limit}
         </AppText>
-        <IconButton
-          outlined
-          icon="add"
-          label={t("setup.morePlayers")}
-          disabled={count >= max}
-          onPress={() => onChange(count + 1)}
-        />
-      </View>
-    </Row>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  limit: { paddingVertical: 8, paddingHorizontal: GUTTER, backgroundColor: colors.inset },
   stepper: { flexDirection: "row", alignItems: "center", paddingVertical: 4 },
   count: { minWidth: 44, fontSize: 28, lineHeight: 34, textAlign: "center" },
-});
+}));

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCatalogueWords } from "../../i18n/catalogueWords";
 import { describeProblem } from "../../i18n/describeProblem";
-import { Notice, type NoticeAction } from "../shared/Notice";
+import { Notice } from "../shared/Notice";
 
 interface Props {
   game: Game;
@@ -25,21 +25,15 @@ export function Shortages({
   const words = useCatalogueWords();
   const boxProblems = checkSettings(game, { ...settings, excludedComponentIds: [] });
 
-  const fixFor = (problem: Problem): NoticeAction | undefined => {
-    if (!("type" in problem)) return undefined;
+  return problems.map((problem, index) => {
+    const text = describeProblem(problem, game, words, t);
+    if (!("type" in problem)) return <Notice key={index} text={text} />;
     const boxesAreShort = boxProblems.some(
       (other) => "type" in other && other.type === problem.type
     );
     const onPress = boxesAreShort ? onEditExpansions : onEditExclusions;
-    return (
-      onPress && {
-        label: t(boxesAreShort ? "setup.editExpansions" : "setup.editExclusions"),
-        onPress,
-      }
-    );
-  };
-
-  return problems.map((problem, index) => (
-    <Notice key={index} text={describeProblem(problem, game, words, t)} action={fixFor(problem)} />
-  ));
+    const label = t(boxesAreShort ? "setup.editExpansions" : "setup.editExclusions");
+    const hint = boxesAreShort ? t("setup.boxesShort", { count: settings.playerCount }) : undefined;
+    return <Notice key={index} text={text} hint={hint} action={onPress && { label, onPress }} />;
+  });
 }

@@ -6,7 +6,7 @@ import { Icon } from "./Icon";
 import { TextButton } from "./TextButton";
 import { useAnnouncement } from "./useAnnouncement";
 
-export interface NoticeAction {
+interface NoticeAction {
   label: string;
   onPress: () => void;
 }

@@ -52,5 +52,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: 2 },
 }));
