@@ -1,9 +1,10 @@
 import { checkSettings, excludableComponents, type Game, settingsFor } from "@randomizer/engine";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionBar } from "../components/setup/ActionBar";
 import { Shortages } from "../components/setup/Shortages";
+import { AfterFirstFrame } from "../components/shared/AfterFirstFrame";
 import { EmptyState } from "../components/shared/EmptyState";
 import { Pill } from "../components/shared/Pill";
 import type { ScreenProps } from "../navigation/routes";
@@ -35,7 +36,11 @@ function Exclusions({ game }: { game: Game }): ReactNode {
   return (
     <Screen title={t("setup.exclusions")}>
       {pieces.length > 0 ? (
-        <ExclusionList game={game} pieces={pieces} />
+        <View style={styles.list}>
+          <AfterFirstFrame>
+            <ExclusionList game={game} pieces={pieces} />
+          </AfterFirstFrame>
+        </View>
       ) : (
         <EmptyState icon="inventory-2" title={t("exclusions.empty")} />
       )}
@@ -56,5 +61,6 @@ function Exclusions({ game }: { game: Game }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   reset: { flexGrow: 1 },
 });

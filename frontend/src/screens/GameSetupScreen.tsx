@@ -7,6 +7,7 @@ import { FavoriteButton } from "../components/home/FavoriteButton";
 import { ActionBar } from "../components/setup/ActionBar";
 import { SeedDialog } from "../components/setup/SeedDialog";
 import { Shortages } from "../components/setup/Shortages";
+import { AfterFirstFrame } from "../components/shared/AfterFirstFrame";
 import { IconButton } from "../components/shared/IconButton";
 import { Notice } from "../components/shared/Notice";
 import { Page } from "../components/shared/Page";
@@ -44,7 +45,7 @@ function GameSetup({ game }: { game: Game }): ReactNode {
   const canUndo = useUndoStore(({ replaced }) => Boolean(replaced.get(gameId)?.length));
   const [areExpansionsOpen, setAreExpansionsOpen] = useState(false);
   const [isAskingSeed, setIsAskingSeed] = useState(false);
-  const { page, controls, onScroll, revealResult } = useScrollToResult();
+  const { page, onControlsLayout, revealResult } = useScrollToResult();
   const { draw, isWaiting, isOffline } = useRandomize(gameId, revealResult);
 
   const askSeed = useCallback(() => setIsAskingSeed(true), []);
@@ -87,8 +88,8 @@ function GameSetup({ game }: { game: Game }): ReactNode {
         />
       }
     >
-      <Page ref={page} onScroll={onScroll} scrollEventThrottle={50}>
-        <View ref={controls} collapsable={false}>
+      <Page ref={page}>
+        <View onLayout={onControlsLayout}>
           <SetupControls
             game={game}
             settings={settings}
@@ -98,7 +99,9 @@ function GameSetup({ game }: { game: Game }): ReactNode {
             onUseSeed={askSeed}
           />
         </View>
-        <LastResult game={game} />
+        <AfterFirstFrame>
+          <LastResult game={game} />
+        </AfterFirstFrame>
       </Page>
       <ActionBar notices={notices}>
         <IconButton

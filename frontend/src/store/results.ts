@@ -51,7 +51,7 @@ export function editResult(gameId: string, edit: (result: SetupResult) => SetupR
   if (result) saveResult(edit(result));
 }
 
-function lastResultOf(gameId: string): SetupResult | undefined {
+export function lastResultOf(gameId: string): SetupResult | undefined {
   return useUserStore.getState().lastResults.get(gameId);
 }
 

@@ -27,7 +27,8 @@ export function GameList({ games, favorites, ...actions }: Props): ReactNode {
   return (
     <FlatList
       data={lines}
-      keyExtractor={(line) => (typeof line === "string" ? line : line.id)}
+      // Keyed by place, so that a search refills the rows on screen instead of mounting others.
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) =>
         typeof item === "string" ? (
           <AppText variant="button" tone="quiet" level={2} style={styles.heading}>
@@ -38,6 +39,7 @@ export function GameList({ games, favorites, ...actions }: Props): ReactNode {
         )
       }
       windowSize={3}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

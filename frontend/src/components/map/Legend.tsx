@@ -3,9 +3,10 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import { planetMarkers, shipMarkers, space } from "../../theme/boardColors";
+import { space } from "../../theme/boardColors";
 import { AppText } from "../shared/AppText";
-import { PlanetMark, SectorNumber, ShipMark } from "./marks";
+import { SectorNumber, ShipMark } from "./marks";
+import { PLANET_TYPES, PlanetLayer } from "./PlanetLayer";
 
 const ORIGIN = { x: 0, y: 0 };
 const LOST_FLEET_PLANETS: PlanetType[] = ["asteroid", "protoplanet"];
@@ -18,26 +19,24 @@ interface Props {
 
 export const MarkerLegend = memo(function MarkerLegend({ shipIds, nameOf }: Props): ReactNode {
   const { t } = useTranslation();
-  const planetTypes = (Object.keys(planetMarkers) as PlanetType[]).filter(
+  const planetTypes = PLANET_TYPES.filter(
     (type) => shipIds !== "" || !LOST_FLEET_PLANETS.includes(type)
   );
   return (
     <View style={styles.markers}>
       {planetTypes.map((type) => (
         <Entry key={type} label={t(`map.planet.${type}`)}>
-          <PlanetMark at={ORIGIN} marker={planetMarkers[type]} />
+          <PlanetLayer type={type} centers={[ORIGIN]} />
         </Entry>
       ))}
-      {shipIds.split(" ").map((id) => {
-        const marker = shipMarkers[id];
-        return (
-          marker && (
-            <Entry key={id} label={nameOf(id)}>
-              <ShipMark at={ORIGIN} marker={marker} />
-            </Entry>
-          )
-        );
-      })}
+      {shipIds
+        .split(" ")
+        .filter(Boolean)
+        .map((id) => (
+          <Entry key={id} label={nameOf(id)}>
+            <ShipMark {...ORIGIN} shipId={id} />
+          </Entry>
+        ))}
     </View>
   );
 });
@@ -51,7 +50,7 @@ export const SideLegend = memo(function SideLegend({
   const { t } = useTranslation();
   const entry = (label: string, number: string, isOutlined: boolean): ReactNode => (
     <Entry label={label} reach={16}>
-      <SectorNumber at={{ x: 0, y: 2.5 }} number={number} isOutlined={isOutlined} rotation={0} />
+      <SectorNumber x={0} y={2.5} number={number} isOutlined={isOutlined} rotation={0} />
     </Entry>
   );
   return (

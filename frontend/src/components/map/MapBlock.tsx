@@ -5,7 +5,7 @@ import {
   isTurnedByHand,
   type Setup,
 } from "@randomizer/engine";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useCatalogueWords } from "../../i18n/catalogueWords";
@@ -39,10 +39,12 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
       words.name(game.components.find((piece) => piece.id === id) ?? { name: id, nameKo: "" }),
     [game, words]
   );
+  // Nobody sees the buttons, so they can follow the drawing a moment later.
+  const lagging = useDeferredValue(setup);
   const map = describeMap(setup);
   const clashes = findClashes(setup);
   const tiles = [...map.sectors, ...map.deepSpace];
-  const frame = frameAround(tiles.flatMap(({ hexes }) => hexes));
+  const frame = frameAround(map);
   const numberAt = (position: number): string | undefined =>
     map.sectors.find((sector) => sector.position === position)?.number;
   const outlined = tiles.filter(({ isOutlined }) => isOutlined).map(({ number }) => number);
@@ -54,12 +56,7 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
           <View style={StyleSheet.absoluteFill}>
             <StarMap map={map} frame={frame} clashes={clashes} onTurn={editing?.onTurn} />
           </View>
-          <SectorButtons
-            sectors={map.sectors}
-            frame={frame}
-            nameOf={nameOf}
-            onTurn={editing?.onTurn}
-          />
+          <SectorButtons setup={lagging} nameOf={nameOf} onTurn={editing?.onTurn} />
         </View>
       </View>
       {/* Below the map, so that it stays still under a tapping finger. */}

@@ -1,24 +1,30 @@
-import type { PlacedSector } from "@randomizer/engine";
-import type { ReactNode } from "react";
+import { describeMap, type Setup } from "@randomizer/engine";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, View, type ViewStyle } from "react-native";
 import { Tappable } from "../shared/Tappable";
-import { centerOf, type Frame, HEX_RADIUS } from "./geometry";
+import { centerOf, frameAround, HEX_RADIUS } from "./geometry";
 
 /** The largest square that stays inside a sector. */
 const SIDE = 5.2 * HEX_RADIUS;
 
 interface Props {
-  sectors: readonly PlacedSector[];
-  frame: Frame;
+  setup: Setup;
   nameOf: (id: string) => string;
   onTurn?: (position: number) => void;
 }
 
 /** Invisible buttons over the drawing, which keyboards and screen readers can reach. */
-export function SectorButtons({ sectors, frame, nameOf, onTurn }: Props): ReactNode {
+export const SectorButtons = memo(function SectorButtons({
+  setup,
+  nameOf,
+  onTurn,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  return sectors.map(({ id, position, rotation, numberHex }) => {
+  const map = describeMap(setup);
+  const frame = frameAround(map);
+
+  return map.sectors.map(({ id, position, rotation, numberHex }) => {
     const { x, y } = centerOf(numberHex);
     const style: ViewStyle = {
       position: "absolute",
@@ -39,7 +45,7 @@ export function SectorButtons({ sectors, frame, nameOf, onTurn }: Props): ReactN
       <View key={position} {...common} accessible role="img" />
     );
   });
-}
+});
 
 function share(length: number, whole: number): DimensionValue {
   return `${(100 * length) / whole}%`;

@@ -1,10 +1,11 @@
-import type { Clash, MapDescription, MapTile, PlacedSector } from "@randomizer/engine";
-import { Fragment, memo, type ReactNode } from "react";
+import type { Clash, MapDescription, MapTile } from "@randomizer/engine";
+import { memo, type ReactNode } from "react";
 import { Platform } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-import { planetMarkers, shipMarkers, space } from "../../theme/boardColors";
+import { space } from "../../theme/boardColors";
 import { centerOf, type Frame, pathsOf } from "./geometry";
-import { ClashMark, DeepSpaceNumber, PlanetMark, SectorNumber, ShipMark } from "./marks";
+import { ClashMark, DeepSpaceNumber, SectorNumber, ShipMark } from "./marks";
+import { PLANET_TYPES, PlanetLayer } from "./PlanetLayer";
 
 type OnTurn = ((position: number) => void) | undefined;
 
@@ -17,6 +18,7 @@ interface Props {
 
 export function StarMap({ map, frame, clashes, onTurn }: Props): ReactNode {
   const { sectors, deepSpace, interspaces, ships } = map;
+  const planets = [...sectors, ...deepSpace, ...interspaces].flatMap((tile) => tile.planets);
   const paths = (tiles: MapTile[], part: "cells" | "outline"): string =>
     tiles.map(({ hexes }) => pathsOf(hexes)[part]).join("");
 
@@ -33,8 +35,13 @@ export function StarMap({ map, frame, clashes, onTurn }: Props): ReactNode {
         stroke={space.grid}
         strokeWidth={0.5}
       />
-      {sectors.map((sector) => (
-        <Sector key={sector.position} sector={sector} onTurn={onTurn} />
+      {sectors.map(({ position, hexes }) => (
+        <SectorGround
+          key={position}
+          position={position}
+          cells={pathsOf(hexes).cells}
+          onTurn={onTurn}
+        />
       ))}
       <G pointerEvents="none">
         <Path
@@ -44,68 +51,67 @@ export function StarMap({ map, frame, clashes, onTurn }: Props): ReactNode {
           strokeWidth={1.3}
           strokeLinecap="round"
         />
-        {planetsOf([...interspaces, ...deepSpace])}
+        {PLANET_TYPES.map((type) => (
+          <PlanetLayer
+            key={type}
+            type={type}
+            centers={planets
+              .filter((planet) => planet.type === type)
+              .map(({ hex }) => centerOf(hex))}
+          />
+        ))}
+        {sectors.map(({ position, numberHex, number, isOutlined, rotation }) => (
+          <SectorNumber
+            key={position}
+            {...centerOf(numberHex)}
+            number={number}
+            isOutlined={isOutlined}
+            rotation={rotation}
+          />
+        ))}
         {deepSpace.map(({ numberHex, number, isOutlined }, slot) => (
           <DeepSpaceNumber
             key={slot}
-            at={centerOf(numberHex)}
+            {...centerOf(numberHex)}
             number={number}
             isOutlined={isOutlined}
           />
         ))}
-        {ships.map(({ id, hex }) => {
-          const marker = shipMarkers[id];
-          return (
-            marker && <ShipMark key={id} testID={`ship-${id}`} at={centerOf(hex)} marker={marker} />
-          );
-        })}
-        {clashes.map(({ hexes: [first, second] }, index) => (
-          <Fragment key={index}>
-            <ClashMark at={centerOf(first)} />
-            <ClashMark at={centerOf(second)} />
-          </Fragment>
+        {ships.map(({ id, hex }) => (
+          <ShipMark key={id} {...centerOf(hex)} shipId={id} />
         ))}
+        {clashes
+          .flatMap(({ hexes }) => hexes)
+          .map((hex, index) => (
+            <ClashMark key={index} {...centerOf(hex)} />
+          ))}
       </G>
     </Svg>
   );
 }
 
-const Sector = memo(
-  function Sector({ sector, onTurn }: { sector: PlacedSector; onTurn: OnTurn }): ReactNode {
-    const { hexes, numberHex, number, isOutlined, position, rotation } = sector;
-    return (
-      <G testID={`map-${sector.id}`} {...(onTurn && tapHandler(() => onTurn(position)))}>
-        <Path d={pathsOf(hexes).cells} fill={space.sector} stroke={space.grid} strokeWidth={0.5} />
-        {planetsOf([sector])}
-        <SectorNumber
-          at={centerOf(numberHex)}
-          number={number}
-          isOutlined={isOutlined}
-          rotation={rotation}
-        />
-      </G>
-    );
-  },
-  (before, after) =>
-    before.onTurn === after.onTurn && placeOf(before.sector) === placeOf(after.sector)
-);
-
-function placeOf({ id, numberHex, rotation }: PlacedSector): string {
-  return `${id} ${numberHex} ${rotation}`;
+interface GroundProps {
+  position: number;
+  cells: string;
+  onTurn: OnTurn;
 }
 
-function planetsOf(tiles: MapTile[]): ReactNode {
-  return tiles
-    .flatMap(({ planets }) => planets)
-    .map(({ hex, type }, index) => (
-      <PlanetMark
-        key={index}
-        testID={`planet-${type}`}
-        at={centerOf(hex)}
-        marker={planetMarkers[type]}
-      />
-    ));
-}
+/** Takes taps right up to the sector's outline. */
+const SectorGround = memo(function SectorGround({
+  position,
+  cells,
+  onTurn,
+}: GroundProps): ReactNode {
+  return (
+    <Path
+      d={cells}
+      fill={space.sector}
+      stroke={space.grid}
+      strokeWidth={0.5}
+      {...(onTurn && tapHandler(() => onTurn(position)))}
+    />
+  );
+});
 
 /** On the web, `onPress` would hand responder props to a DOM node that does not know them. */
 function tapHandler(onTap: () => void): object {

@@ -1,4 +1,4 @@
-import type { Hex } from "@randomizer/engine";
+import type { Hex, MapDescription } from "@randomizer/engine";
 
 /** From a hex's centre to its corner, in the drawing's own units. */
 export const HEX_RADIUS = 10;
@@ -28,7 +28,8 @@ export function centerOf([q, r]: Hex): Point {
   return { x: HEX_RADIUS * 1.5 * q, y: HALF_HEIGHT * (2 * r + q) };
 }
 
-export function frameAround(hexes: readonly Hex[]): Frame {
+export function frameAround({ sectors, deepSpace }: MapDescription): Frame {
+  const hexes = [...sectors, ...deepSpace].flatMap((tile) => tile.hexes);
   const xs = hexes.map((hex) => centerOf(hex).x);
   const ys = hexes.map((hex) => centerOf(hex).y);
   const margin = HEX_RADIUS + 2;

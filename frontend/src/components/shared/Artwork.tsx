@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
-import { memo, type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { memo, type ReactNode, useDeferredValue, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { artUrl } from "../../api/addresses";
 import { themedStyles } from "../../theme/theme";
 import { Icon } from "./Icon";
@@ -14,27 +14,36 @@ interface Props {
 export const Artwork = memo(function Artwork({ path, size = "medium" }: Props): ReactNode {
   const styles = useStyles();
   const [failedPath, setFailedPath] = useState<string>();
-  if (!path || path === failedPath) {
-    return (
-      <View style={[styles.blank, styles[size]]}>
-        <Icon name="casino" tone="outline" size={20} />
-      </View>
-    );
-  }
+  // Pictures cost more to mount than everything around them, so words get the first frame.
+  const isDue = useDeferredValue(path, "") === path;
+
   return (
-    <Image
-      source={artUrl(path)}
-      alt=""
-      accessibilityLabel=""
-      style={styles[size]}
-      onError={() => setFailedPath(path)}
-    />
+    <View style={[styles.frame, styles[size]]}>
+      {!path || path === failedPath ? (
+        <Icon name="casino" tone="outline" size={20} />
+      ) : (
+        isDue && (
+          <Image
+            key={path}
+            source={artUrl(path)}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+            onError={() => setFailedPath(path)}
+          />
+        )
+      )}
+    </View>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  small: { width: 28, height: 28, borderRadius: 7, backgroundColor: colors.inset },
-  medium: { width: 44, height: 44, borderRadius: 10, backgroundColor: colors.inset },
-  large: { width: 60, height: 60, borderRadius: 16, backgroundColor: colors.inset },
-  blank: { alignItems: "center", justifyContent: "center" },
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: colors.inset,
+  },
+  small: { width: 28, height: 28, borderRadius: 7 },
+  medium: { width: 44, height: 44, borderRadius: 10 },
+  large: { width: 60, height: 60, borderRadius: 16 },
 }));

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { themedStyles } from "../../theme/theme";
-import { Gradient } from "./Gradient";
 
 interface Props extends ViewProps {
   /** A gradient strip along the top edge. */
@@ -12,7 +11,7 @@ export function Card({ striped, style, children, ...props }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View {...props} style={[styles.card, style]}>
-      {striped && <Gradient to="secondary" style={styles.strip} />}
+      {striped && <View style={styles.strip} />}
       {children}
     </View>
   );
@@ -20,5 +19,12 @@ export function Card({ striped, style, children, ...props }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   card: { borderRadius: 24, overflow: "hidden", backgroundColor: colors.raised },
-  strip: { position: "absolute", top: 0, left: 0, right: 0, height: 3 },
+  strip: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 3,
+    backgroundImage: `linear-gradient(to right, ${colors.fillStart}, ${colors.secondary})`,
+  },
 }));

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { themedStyles, useTheme } from "../../theme/theme";
 import { AppText } from "./AppText";
-import { Gradient } from "./Gradient";
 import { Tappable, type TappableProps } from "./Tappable";
 
 interface Props extends TappableProps {
@@ -23,7 +22,6 @@ export function Pill({ label, main, busy, style, ...props }: Props): ReactNode {
       pressedStyle={styles.pressed}
       style={[styles.pill, main ? styles.main : styles.outlined, style]}
     >
-      {main && <Gradient to="fillEnd" style={StyleSheet.absoluteFill} />}
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       <AppText variant="button" tone={tone} style={styles.label}>
         {label}
@@ -42,9 +40,11 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 12,
     paddingHorizontal: 20,
     borderRadius: 999,
-    overflow: "hidden",
   },
-  main: { backgroundColor: colors.fillEnd },
+  main: {
+    backgroundColor: colors.fillEnd,
+    backgroundImage: `linear-gradient(to right, ${colors.fillStart}, ${colors.fillEnd})`,
+  },
   outlined: { borderWidth: 1, borderColor: colors.outline },
   pressed: { transform: [{ scale: 0.96 }] },
   label: { flexShrink: 1, textAlign: "center" },

@@ -32,8 +32,9 @@ export const ExclusionList = memo(function ExclusionList({ game, pieces }: Props
     <SectionList
       sections={groups}
       stickySectionHeadersEnabled
-      initialNumToRender={12}
+      initialNumToRender={11}
       maxToRenderPerBatch={6}
+      windowSize={5}
       ListHeaderComponent={
         <AppText variant="detail" tone="quiet" style={styles.hint}>
           {t("exclusions.hint")}

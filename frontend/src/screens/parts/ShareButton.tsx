@@ -8,15 +8,17 @@ import { Pill } from "../../components/shared/Pill";
 import { copyText } from "../../services/clipboard";
 import { linkTo } from "../../services/links";
 import { toast } from "../../store/messages";
+import { lastResultOf } from "../../store/results";
 import { useUserStore } from "../../store/userStore";
 
 export function ShareButton({ gameId }: { gameId: string }): ReactNode {
   const { t } = useTranslation();
-  const setup = useUserStore(({ lastResults }) => lastResults.get(gameId));
+  const hasResult = useUserStore(({ lastResults }) => lastResults.has(gameId));
   const [uncopiedLink, setUncopiedLink] = useState<string>();
   const close = (): void => setUncopiedLink(undefined);
 
   async function share(): Promise<void> {
+    const setup = lastResultOf(gameId);
     if (!setup) return;
     const token = encodeShare(setup);
     if (token.length > MAX_TOKEN_LENGTH) return toast(t("share.tooManyExclusions"));
@@ -31,7 +33,7 @@ export function ShareButton({ gameId }: { gameId: string }): ReactNode {
         outlined
         icon="share"
         label={t("share.share")}
-        disabled={!setup}
+        disabled={!hasResult}
         onPress={share}
       />
       {uncopiedLink && (

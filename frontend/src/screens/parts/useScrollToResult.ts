@@ -1,37 +1,30 @@
-import { type RefObject, useEffect, useRef, useState } from "react";
-import type { ScrollViewInstance, ScrollViewProps, ViewInstance } from "react-native";
+import { type RefObject, useRef } from "react";
+import type { LayoutChangeEvent, ScrollViewInstance } from "react-native";
 
 const HEADROOM = 8;
 
 interface ResultScrolling {
   page: RefObject<ScrollViewInstance | null>;
-  /** The view that lies above the result. */
-  controls: RefObject<ViewInstance | null>;
-  onScroll: ScrollViewProps["onScroll"];
+  /** For the view that lies above the result. */
+  onControlsLayout: (event: LayoutChangeEvent) => void;
   revealResult: () => void;
 }
 
-/** Brings a new result into view. A host who is already reading further down stays there. */
 export function useScrollToResult(): ResultScrolling {
   const page = useRef<ScrollViewInstance>(null);
-  const controls = useRef<ViewInstance>(null);
-  const offset = useRef(0);
-  const [reveals, setReveals] = useState(0);
-
-  useEffect(() => {
-    if (reveals === 0) return;
-    controls.current?.measure((_x, y, _width, height) => {
-      const resultTop = y + height + HEADROOM;
-      if (offset.current < resultTop) page.current?.scrollTo({ y: resultTop, animated: false });
-    });
-  }, [reveals]);
+  const resultTop = useRef(0);
 
   return {
     page,
-    controls,
-    onScroll: ({ nativeEvent }) => {
-      offset.current = nativeEvent.contentOffset.y;
+    onControlsLayout: ({ nativeEvent: { layout } }) => {
+      // A screen hidden behind another reports no height.
+      if (layout.height > 0) resultTop.current = layout.y + layout.height + HEADROOM;
     },
-    revealResult: () => setReveals((count) => count + 1),
+    revealResult: () => {
+      // By the next frame the result has been mounted, so there is room to scroll to it.
+      requestAnimationFrame(() =>
+        page.current?.scrollTo({ y: resultTop.current, animated: false })
+      );
+    },
   };
 }

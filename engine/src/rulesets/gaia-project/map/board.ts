@@ -1,6 +1,6 @@
 import { itemAt } from "../../../lists";
 import type { Placement, SetupSettings } from "../../../model/setup";
-import { distance, type Hex, SECTOR_HEXES, shifted, turned } from "./hex";
+import { distanceFromOrigin, type Hex, NEIGHBORS, SECTOR_HEXES, shifted, turned } from "./hex";
 import { type Layout, layoutFor } from "./layouts";
 import { HOME_PLANET_TYPES, type PlanetType, SECTOR_FACES, type SectorFace } from "./tiles";
 
@@ -34,17 +34,20 @@ export const ROTATIONS = 6;
 
 export function buildBoard(layout: Layout, faces: ReadonlyMap<string, SectorFace>): Board {
   const rim = layout.centers.flatMap((center, position) =>
-    SECTOR_HEXES.map((hex, index) => ({ position, index, hex: shifted(center, hex) })).filter(
-      ({ hex }) => distance(hex, center) === 2
+    SECTOR_HEXES.flatMap((hex, index) =>
+      distanceFromOrigin(hex) === 2 ? [{ position, index, hex: shifted(center, hex) }] : []
     )
   );
+  const rimAt = new Map(rim.map((cell) => [String(cell.hex), cell]));
   const borders = rim.flatMap((near) =>
-    rim
-      .filter((far) => near.position < far.position && distance(near.hex, far.hex) === 1)
-      .map((far) => ({ near, far }))
+    NEIGHBORS.flatMap((step) => {
+      const far = rimAt.get(String(shifted(near.hex, step)));
+      return far && near.position < far.position ? [{ near, far }] : [];
+    })
   );
   const homes = new Map<string, Homes[]>();
-  faces.forEach((face, id) => {
+  layout.sectorIds.forEach((id) => {
+    const face = faces.get(id) ?? [];
     homes.set(
       id,
       Array.from({ length: ROTATIONS }, (_, rotation) => homesOf(face, rotation))
@@ -54,11 +57,13 @@ export function buildBoard(layout: Layout, faces: ReadonlyMap<string, SectorFace
 }
 
 function homesOf(face: SectorFace, rotation: number): Homes {
-  const planets = new Map(face.map(([q, r, type]) => [String(turned([q, r], rotation)), type]));
-  return SECTOR_HEXES.map((hex) => {
-    const planet = planets.get(String(hex));
-    return HOME_PLANET_TYPES.find((type) => type === planet);
-  });
+  const homes: (PlanetType | undefined)[] = SECTOR_HEXES.map(() => undefined);
+  for (const [q, r, type] of face) {
+    const hex = turned([q, r], rotation);
+    const index = SECTOR_HEXES.findIndex((other) => other[0] === hex[0] && other[1] === hex[1]);
+    homes[index] = HOME_PLANET_TYPES.find((home) => home === type);
+  }
+  return homes;
 }
 
 export function usesLostFleet({ enabledExpansionIds }: SetupSettings): boolean {

@@ -11,13 +11,16 @@ export function turned(hex: Hex, steps: number): Hex {
   return steps === 0 ? hex : turned([0 - r, q + r], steps - 1);
 }
 
-export function distance([q1, r1]: Hex, [q2, r2]: Hex): number {
-  return Math.max(Math.abs(q1 - q2), Math.abs(r1 - r2), Math.abs(q1 + r1 - q2 - r2));
+export function distanceFromOrigin([q, r]: Hex): number {
+  return Math.max(Math.abs(q), Math.abs(r), Math.abs(q + r));
 }
+
+/** The steps to a hex's six neighbours. */
+export const NEIGHBORS: readonly Hex[] = [0, 1, 2, 3, 4, 5].map((steps) => turned([1, 0], steps));
 
 const SPAN = [-2, -1, 0, 1, 2];
 
 /** The 19 hexes of a sector, about its centre. */
 export const SECTOR_HEXES: readonly Hex[] = SPAN.flatMap((q) =>
   SPAN.map((r): Hex => [q, r])
-).filter((hex) => distance(hex, [0, 0]) <= 2);
+).filter((hex) => distanceFromOrigin(hex) <= 2);
