@@ -48,7 +48,7 @@ export const ResultView = memo(function ResultView({
       {setup.dataVersion !== game.dataVersion && <Notice text={t("result.olderData")} />}
       {setup.mapLayout && <MapBlock game={game} setup={setup} editing={editing} />}
       <Blocks game={game} setup={setup} part="first" />
-      <View style={styles.blocks}>
+      <View style={styles.rest}>
         {lagging && <Blocks game={game} setup={lagging} part="rest" />}
         {isBehind && <View style={styles.curtain} />}
       </View>
@@ -97,5 +97,7 @@ function keysInView({ keys, setup, piecesOf }: ResultReader): number {
 
 const useStyles = themedStyles((colors) => ({
   blocks: { gap: 12 },
+  // With a transform, a browser moves these without repainting when what is above them grows.
+  rest: { gap: 12, transform: [{ translateY: 0 }] },
   curtain: { position: "absolute", inset: 0, backgroundColor: colors.page },
 }));
