@@ -11,7 +11,11 @@ export function createServer(
   entries: readonly CatalogueEntry[],
   webRoot?: string
 ): FastifyInstance {
-  const app = Fastify({ forceCloseConnections: true });
+  const app = Fastify({
+    forceCloseConnections: true,
+    // The app reads a link's token itself, so stray text after it must not fail the request.
+    rewriteUrl: ({ url = "/" }) => (url.startsWith("/s/") ? "/s" : url),
+  });
   app.register(cors, { methods: ["GET", "HEAD"] });
   app.register(etag);
   app.addHook("onRequest", async (_, reply) => {

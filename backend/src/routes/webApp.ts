@@ -3,7 +3,7 @@ import serveStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
 /** The app's own addresses. They all get its one page, which then reads the path. */
-const SCREEN_PATHS = ["/game/*", "/s", "/s/*", "/settings", "/subscribe"];
+const SCREEN_PATHS = ["/game/*", "/s", "/settings", "/subscribe"];
 
 export async function webAppRoutes(
   app: FastifyInstance,

@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import * as fc from "fast-check";
+import { drawSetup, encodeShare, findToken, openShare } from "..";
+import { checkValueOf } from "../share/token";
+import { gameOf, settingsOf } from "./madeUpGame";
+
+const game = gameOf({ hero: 9 }, [{ type: "hero" }]);
+const { setup } = drawSetup(game, settingsOf(3, ["hero-2"]), 77);
+const token = encodeShare(setup);
+
+test("a link is found however it was pasted", () => {
+  const link = `https://example.org/s/${token}`;
+  for (const text of [
+    link,
+    token,
+    `  ${link}\n`,
+    `${link}/`,
+    `${link}?utm_source=chat#top`,
+    `Tonight: (${link}).`,
+    `_${link}_`,
+    `<${link}>!`,
+    `${link}에서 확인`,
+    link.toUpperCase(),
+    `setuprandomizer://s/${token}`,
+    `https://example.org/s/other and ${link}`,
+  ]) {
+    assert.deepEqual(openShare(findToken(text), [game]), { ok: true, setup }, text);
+  }
+  assert.equal(findToken("Spirits / Islands"), undefined);
+});
+
+test("each reason for not showing a setup is told apart", () => {
+  const reasonWith = (games, text = token) => openShare(text, games).reason;
+  const signed = (body) => `${body}_${checkValueOf(body)}`;
+  assert.equal(reasonWith([]), "unknownGame");
+  assert.equal(reasonWith([{ ...game, dataVersion: 2 }]), "olderData");
+  assert.equal(reasonWith([game], encodeShare({ ...setup, dataVersion: 2 })), "newerData");
+  assert.equal(reasonWith([{ ...game, ruleset: "newer" }]), "updateApp");
+  assert.equal(reasonWith([game], signed("2_anything")), "updateApp");
+  assert.equal(reasonWith([game], signed("1_anything")), "malformed");
+  assert.equal(reasonWith([gameOf({ hero: 20 }, [{ type: "hero" }])]), "drawsDifferently");
+  assert.equal(reasonWith([game], "a".repeat(8193)), "tooLong");
+});
+
+test("a stale link's settings lose unknown ids and have their count clamped", () => {
+  const newer = gameOf({ hero: 1 }, [{ type: "hero" }], { dataVersion: 2, maxPlayers: 1 });
+  assert.deepEqual(openShare(token, [newer]).settings, settingsOf(1));
+});
+
+test("arbitrary text is malformed", () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: "binary" }),
+      (text) => openShare(findToken(text) ?? text, [game]).reason === "malformed"
+    ),
+    { seed: 1 }
+  );
+});
