@@ -1,0 +1,71 @@
+import * as fc from "fast-check";
+import { searchGames } from "../searchGames";
+import { parseSeed } from "../seeds";
+
+const games = [
+  { id: "gaia", title: "Gaia Project", titleKo: "가이아 프로젝트", aliases: [] },
+  { id: "dune", title: "Dune: Imperium", titleKo: "듄: 임페리움", aliases: [] },
+  { id: "scythe", title: "Scythe", titleKo: "사이드", aliases: ["사이쓰"] },
+  { id: "orleans", title: "Orléans", titleKo: "", aliases: [] },
+];
+
+test.each([
+  [
+    "gaia",
+    [
+      "GAIA",
+      " gaiaproj ",
+      "Gáia",
+      "ｇａｉａ",
+      "가이아",
+      "강",
+      "가잉",
+      "가이앞",
+      "ㄱㅇㅇ",
+      "가이아".normalize("NFD"),
+    ],
+  ],
+  ["dune", ["dune imperium", "dune-imp", "듄임", ":"]],
+  ["scythe", ["사이쓰", "ㅅㅇㄷ"]],
+  ["orleans", ["orleans", "Orle\u0301ans"]],
+  ["", [".*", "(", "\\", "<b>x</b>", "zz", "a".repeat(100_000)]],
+])("search finds %p", (expected, queries) => {
+  for (const query of queries) {
+    expect([
+      query,
+      searchGames(games, query)
+        .map(({ id }) => id)
+        .join(),
+    ]).toEqual([query, expected]);
+  }
+});
+
+test("a blank search lists every game, and no text makes it throw", () => {
+  expect(searchGames(games, "  ")).toEqual(games);
+  fc.assert(
+    fc.property(
+      fc.string({ unit: "binary" }),
+      (query) => searchGames(games, query).length <= games.length
+    ),
+    { seed: 1 }
+  );
+});
+
+test.each([
+  "1234567",
+  " 1234567\n",
+  "1,234,567",
+  "1 234 567",
+  "1.234.567",
+  "Seed 1234567",
+  "시드 1234567",
+  "#1234567.",
+  "１２３４５６７",
+  "001234567",
+])("%p is the seed 1234567", (text) => {
+  expect(parseSeed(text)).toBe(1234567);
+});
+
+test.each(["", "abc", "-1", "1.5", "1e3", "0x10", "4294967296"])("%p is no seed", (text) => {
+  expect(parseSeed(text)).toBeUndefined();
+});
