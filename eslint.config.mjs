@@ -38,7 +38,7 @@ export default defineConfig(
     },
   },
   { files: ["backend/**", "frontend/*.js"], rules: { "expo/no-env-var-destructuring": "off" } },
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
   zone(["engine/**"], "^(?!\\.|valibot$)|/(backend|frontend)/", "The engine stands alone."),
   zone(["backend/**"], "(^|/)frontend(/|$)", "The server shares only the engine with the app."),
   zone(["frontend/**"], "(^|/)backend(/|$)", "The app shares only the engine with the server."),

@@ -1,0 +1,160 @@
+import AxeBuilder from "@axe-core/playwright";
+import en from "../../frontend/src/i18n/en.json" with { type: "json" };
+import ko from "../../frontend/src/i18n/ko.json" with { type: "json" };
+import { expect, faultTest as test } from "./fixtures";
+
+/** Visits every screen and dialog, calling `inspect` on each. */
+async function tour({ app, page, server }, strings, inspect) {
+  app.strings = strings;
+  const look = async (name) => {
+    await expect(page.getByTestId("double-tap-shield")).toHaveCount(0);
+    await page.evaluate(() =>
+      Promise.allSettled(document.getAnimations().map(({ finished }) => finished))
+    );
+    await test.step(name, () => inspect(name));
+  };
+  const lookAtDialog = async (name, closeLabel) => {
+    await expect(page.getByRole("dialog")).toBeVisible();
+    await look(name);
+    await page.getByRole("dialog").getByRole("button", { name: closeLabel }).click();
+  };
+
+  server.set({ status: 500 });
+  await page.goto("/");
+  await expect(app.text(strings.home.connect)).toBeVisible();
+  await look("no catalogue");
+  server.set({});
+  await app.tap(strings.app.retry);
+  await page.getByRole("checkbox").first().click();
+  await look("home");
+  await page.getByRole("textbox").fill("zzz");
+  await look("no match");
+
+  for (const gameId of ["age-of-innovation", "tapestry", "gaia-project"]) {
+    await page.goto(`/game/${gameId}`);
+    await app.setPlayers(4);
+    await app.drawSeed(7);
+    await app.settled();
+    await look(gameId);
+  }
+  const link = await app.share();
+  await look("toast");
+  await page.evaluate(
+    () => (navigator.clipboard.writeText = () => Promise.reject(new Error("Refused")))
+  );
+  await app.tap(strings.share.share);
+  await lookAtDialog("copy failed", strings.app.close);
+  await app.drawSeed("x");
+  await lookAtDialog("seed", strings.app.cancel);
+  await app.randomize();
+  await app.randomize();
+  await lookAtDialog("interstitial", strings.ads.close);
+  await app.openExclusions();
+  await app.byId("exclude-terrans").click();
+  await look("exclusions");
+
+  await page.goto("/game/unmatched");
+  await app.tap(strings.setup.none);
+  await look("shortages");
+  await page.goto(link);
+  await app.settled();
+  await look("shared setup");
+  await app.tap(strings.share.open);
+  await lookAtDialog("replace", strings.app.cancel);
+
+  server.set({ fail: true });
+  await page.goto("/s/damaged");
+  await expect(app.text(strings.app.noConnection)).toBeVisible();
+  await look("damaged link, offline");
+  await page.goto("/settings");
+  await app.tap(strings.billing.restorePurchases);
+  await look("settings");
+  await app.tap(strings.billing.subscribe);
+  await expect(app.text(strings.billing.period)).toBeVisible();
+  await look("paywall");
+}
+
+/** Controls under 44 dp, and text that sticks out of the screen or of a box that hides overflow. */
+function findLayoutFaults() {
+  const faults = [];
+  const nameOf = (element) => element.ariaLabel ?? element.textContent;
+  for (const control of document.querySelectorAll(
+    "button, input, [role=checkbox], [role=switch], [role=radio]"
+  )) {
+    const { width, height } = control.getBoundingClientRect();
+    if (width > 0 && Math.min(width, height) < 43.5) faults.push(`small: ${nameOf(control)}`);
+  }
+  for (const text of document.querySelectorAll('[dir="auto"]:not([aria-hidden], input)')) {
+    if (!text.checkVisibility({ opacityProperty: true })) continue;
+    const range = new Range();
+    range.selectNodeContents(text);
+    const box = range.getBoundingClientRect();
+    let scrolls = false;
+    for (let parent = text.parentElement; parent; parent = parent.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(parent);
+      scrolls ||= overflowY === "auto";
+      const frame = parent.getBoundingClientRect();
+      const cutAtSide = box.left < frame.left - 1 || box.right > frame.right + 1;
+      const cutAtEnd = !scrolls && (box.top < frame.top - 4 || box.bottom > frame.bottom + 4);
+      if (overflowX === "hidden" && (cutAtSide || cutAtEnd))
+        faults.push(`clipped: ${nameOf(text)}`);
+    }
+  }
+  return [...new Set(faults)];
+}
+
+/** Does what a phone's large text setting does: scales type, and leaves the layout's sizes alone. */
+function enlargeText() {
+  for (const { style } of [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules])) {
+    for (const property of ["font-size", "line-height"]) {
+      const value = style?.getPropertyValue(property);
+      if (value?.endsWith("px")) style.setProperty(property, `calc(${value} * var(--text-scale))`);
+    }
+  }
+  document.documentElement.style.setProperty("--text-scale", "1.5");
+}
+
+for (const [locale, strings] of [
+  ["en-US", en],
+  ["ko-KR", ko],
+]) {
+  for (const colorScheme of ["light", "dark"]) {
+    test.describe(`${locale}, ${colorScheme}`, () => {
+      test.use({ locale, colorScheme });
+      test("axe finds nothing on any screen or dialog", async ({ app, page, server }) => {
+        test.slow();
+        await tour({ app, page, server }, strings, async (name) => {
+          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+          expect
+            .soft(
+              violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+              name
+            )
+            .toEqual([]);
+        });
+      });
+    });
+  }
+
+  test.describe(`${locale}, 320 wide`, () => {
+    test.use({ locale, viewport: { width: 320, height: 640 } });
+    test("targets are large enough and nothing clips, with normal or large text", async ({
+      app,
+      page,
+      server,
+    }) => {
+      await tour({ app, page, server }, strings, async (name) => {
+        expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
+        await page.evaluate(enlargeText);
+        expect.soft(await page.evaluate(findLayoutFaults), `${name}, large text`).toEqual([]);
+        await page.evaluate(() => document.documentElement.style.setProperty("--text-scale", "1"));
+      });
+    });
+  });
+}
+
+test("a result is announced", async ({ page, app }) => {
+  await page.goto("/game/scythe");
+  await app.drawSeed(7);
+  await expect(page.getByRole("status")).toHaveText("Setup drawn, with seed 7");
+});

@@ -1,0 +1,190 @@
+import { expect, fixtureGames, gameOf, faultTest as test } from "./fixtures";
+
+const catalogue = JSON.stringify({ games: fixtureGames() });
+const withScythe = (change) => ({
+  games: fixtureGames().flatMap((game) => (game.id === "scythe" ? change(game) : game)),
+});
+
+/** Leaves a cache, a favorite and a result behind, and returns all that is stored. */
+async function useOnce(app) {
+  await app.page.goto("/");
+  await app.star("Scythe").click();
+  await app.openGame("scythe");
+  await app.randomize();
+  return lasting(app);
+}
+
+async function lasting(app) {
+  return Object.entries(await app.storage())
+    .filter(([key]) => !/entitlement|fetchedAt/.test(key))
+    .sort();
+}
+
+const USELESS_REPLIES = {
+  "a reply slower than 10 s": { delayMs: 60_000 },
+  "a dropped connection": { fail: true },
+  "status 500": { status: 500 },
+  "a Wi-Fi login page": { body: "<!doctype html><title>Sign in</title>" },
+  "cut-off JSON": { body: catalogue.slice(0, 5000) },
+  "an empty list": { games: [] },
+  "a list of nothing but broken games": { games: [null, { id: "scythe" }] },
+  "a reply past 10 MB": { body: catalogue + " ".repeat(11 * 1024 * 1024) },
+};
+
+for (const [fault, switches] of Object.entries(USELESS_REPLIES)) {
+  test(`${fault} leaves the cache and the user's state alone`, async ({ page, app, server }) => {
+    const before = await useOnce(app);
+    server.set(switches);
+    await page.reload();
+    await expect(app.byId("result")).toBeVisible();
+    await app.tap("Randomize");
+    await expect(page.getByRole("alert")).toContainText("You're offline");
+    expect(await lasting(app)).toEqual(before);
+
+    server.set({});
+    await app.randomize();
+    await expect(page.getByRole("alert")).toHaveCount(0);
+  });
+}
+
+test("with no cache, Home asks to connect, and Retry loads the games", async ({
+  page,
+  app,
+  server,
+}) => {
+  server.set({ status: 500 });
+  await page.goto("/");
+  await expect(app.text("Connect to the internet to load games")).toBeVisible();
+  server.set({});
+  await app.tap("Retry");
+  await expect(app.byId("game-gaia-project")).toBeVisible();
+});
+
+test("losing the network shows a strip but still draws, and regaining it refetches", async ({
+  page,
+  context,
+  app,
+  server,
+}) => {
+  // netinfo reads these, and a machine with only a loopback interface would report no network.
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, "connection", { value: undefined });
+    Object.defineProperty(navigator, "onLine", { value: true, writable: true });
+  });
+  const setOnline = async (isOnline) => {
+    await context.setOffline(!isOnline);
+    await page.evaluate(
+      (value) => dispatchEvent(new Event((navigator.onLine = value) ? "online" : "offline")),
+      isOnline
+    );
+  };
+  await useOnce(app);
+  await setOnline(false);
+  await expect(app.text("No connection")).toBeVisible();
+  await app.randomize();
+  server.set(withScythe((game) => ({ ...game, title: "Scythe II" })));
+  await setOnline(true);
+  await expect(page.getByRole("heading", { name: "Scythe II" })).toBeVisible();
+  await expect(app.text("No connection")).toHaveCount(0);
+});
+
+test("a double tap during the first fetch waits for it, and draws once from the new data", async ({
+  page,
+  app,
+  server,
+}) => {
+  await useOnce(app);
+  server.set(withScythe((game) => ({ ...game, dataVersion: 99 })));
+  const { promise: released, resolve: release } = Promise.withResolvers();
+  await page.route("/catalogue", (route) => released.then(() => route.continue()));
+  await page.reload();
+  await app.button("Randomize").dblclick();
+  release();
+  await expect.poll(async () => (await app.stored("result/scythe")).dataVersion).toBe(99);
+  expect(await app.stored("randomizeCount")).toBe(2);
+});
+
+test("a broken game is skipped, or keeps its last good copy", async ({ page, app, server }) => {
+  const broken = withScythe((game) => ({ ...game, components: "none" }));
+  server.set(broken);
+  await page.goto("/game/scythe");
+  await expect(app.text("This game isn't in the catalogue")).toBeVisible();
+
+  server.set({});
+  const before = await useOnce(app);
+  server.set(broken);
+  await page.reload();
+  await app.randomize();
+  expect(await lasting(app)).toEqual(
+    expect.arrayContaining(before.filter(([key]) => key.startsWith("catalogue")))
+  );
+});
+
+test("a game with an unknown ruleset asks for an update", async ({ page, app, server }) => {
+  server.set(withScythe((game) => ({ ...game, ruleset: "future", components: 7 })));
+  await page.goto("/");
+  await expect(app.byId("game-scythe")).toContainText("Update the app");
+  await app.openGame("scythe");
+  await expect(app.text("This game needs a newer version of the app.")).toBeVisible();
+});
+
+test("a removed game's favorite and result are there when it returns", async ({
+  page,
+  app,
+  server,
+}) => {
+  const before = await useOnce(app);
+  server.set(withScythe(() => []));
+  await page.reload();
+  await app.tap("Go to Home");
+  await expect(app.games.first()).toContainText("Age of Innovation");
+  server.set({});
+  await page.reload();
+  await expect(app.games.first()).toContainText("Scythe");
+  await expect.poll(() => lasting(app)).toEqual(before);
+});
+
+test("a result whose piece was removed is marked, not redrawn, and a new box starts on", async ({
+  page,
+  app,
+  server,
+}) => {
+  await useOnce(app);
+  const result = await app.stored("result/scythe");
+  const [removedId] = result.sections[0].componentIds;
+  await app.switch("The Wind Gambit").click();
+  server.set(
+    withScythe((game) => ({
+      ...game,
+      dataVersion: game.dataVersion + 1,
+      expansions: [...game.expansions, { id: "new", gameId: "scythe", name: "New Box" }],
+      components: game.components.filter(({ id }) => id !== removedId),
+    }))
+  );
+  await page.reload();
+  await expect(app.text("Drawn with older game data")).toBeVisible();
+  await expect(app.byId("section-structureBonus")).toContainText("No longer in the catalogue");
+  await expect(app.switch("New Box")).toBeChecked();
+  await expect(app.switch("The Wind Gambit")).not.toBeChecked();
+  expect(await app.stored("result/scythe")).toEqual(result);
+});
+
+test("markup and template syntax in the catalogue stay text", async ({ page, app, server }) => {
+  const text = '<img src=x onerror="throw 1"> {{title}} $t(app.name) $& (a+)*';
+  const game = gameOf("dice-throne");
+  server.set({
+    games: [
+      {
+        ...game,
+        title: text,
+        components: game.components.map((piece) => ({ ...piece, name: text })),
+      },
+    ],
+  });
+  await page.goto("/");
+  await page.getByRole("textbox").fill("<img src=x");
+  await expect(page.getByRole("checkbox")).toHaveAccessibleName(`Favorite: ${text}`);
+  await app.openGame(game.id);
+  await app.randomize();
+  await expect(app.byId("seat-1")).toContainText(text);
+});

@@ -1,0 +1,84 @@
+import { drawSetup, encodeShare, settingsFor } from "@randomizer/engine";
+import { expect, gameOf, faultTest as test } from "./fixtures";
+
+const scythe = gameOf("scythe");
+const newerScythe = { ...scythe, dataVersion: scythe.dataVersion + 1 };
+const pathFor = (game) => `/s/${encodeShare(drawSetup(game, settingsFor(game), 4242).setup)}`;
+
+test("a link opens with stray text after it, and when pasted into search inside a sentence", async ({
+  page,
+  app,
+}) => {
+  await page.goto(`${pathFor(scythe)}).%E0?token=other&utm_source=chat`);
+  await expect(app.byId("seed")).toHaveText("Seed 4242");
+  await app.back();
+  await page
+    .getByRole("textbox")
+    .fill(`Tonight's setup: https://example.org${pathFor(scythe)}, bring snacks!`);
+  await expect(app.byId("seed")).toHaveText("Seed 4242");
+});
+
+test("Open in setup asks before it overwrites a result", async ({ page, app }) => {
+  await page.goto("/game/scythe");
+  await app.randomize();
+  const own = await app.stored("result/scythe");
+  await page.goto(pathFor(scythe));
+  await app.tap("Open in setup");
+  await app.tap("Cancel");
+  expect(await app.stored("result/scythe")).toEqual(own);
+  await app.tap("Open in setup");
+  await app.tap("Replace");
+  await expect(app.button("Randomize")).toBeVisible();
+  await expect(app.byId("seed")).toHaveText("Seed 4242");
+});
+
+for (const [message, path] of [
+  ["This link is damaged", pathFor(scythe).slice(0, -3)],
+  ["This link is too long", `/s/${"a".repeat(8200)}`],
+  ["This link is for an unknown game", pathFor({ ...scythe, id: "other" })],
+  ["This device's game data is behind", pathFor(newerScythe)],
+]) {
+  test(`"${message}" has a way on`, async ({ page, app }) => {
+    await page.goto(path);
+    await expect(app.text(message)).toBeVisible();
+    await app.tap("Go to Home");
+    await expect(app.games.first()).toBeVisible();
+  });
+}
+
+test("a link newer than the running app's data makes it refetch first", async ({
+  page,
+  app,
+  server,
+}) => {
+  await page.goto("/");
+  await expect(app.games.first()).toBeVisible();
+  server.set({ games: [newerScythe] });
+  await page.getByRole("textbox").fill(pathFor(newerScythe));
+  await expect(app.byId("seed")).toHaveText("Seed 4242");
+});
+
+test("with no catalogue a link asks to connect, and opens on Retry", async ({
+  page,
+  app,
+  server,
+}) => {
+  server.set({ fail: true });
+  await page.goto(pathFor(scythe));
+  await expect(app.text("Connect to the internet to open this link")).toBeVisible();
+  server.set({});
+  await app.tap("Retry");
+  await expect(app.byId("seed")).toHaveText("Seed 4242");
+});
+
+test("a refused copy says so and shows the link", async ({ page, app }) => {
+  await page.goto("/game/scythe");
+  await app.drawSeed(4242);
+  await page.evaluate(
+    () => (navigator.clipboard.writeText = () => Promise.reject(new Error("Refused")))
+  );
+  await app.tap("Share");
+  await expect(page.getByRole("dialog", { name: "Couldn't copy the link" })).toContainText(
+    pathFor(scythe)
+  );
+});

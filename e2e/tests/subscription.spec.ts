@@ -1,0 +1,92 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { fromRoot } from "../support/paths";
+import { expect, faultTest, test } from "./fixtures";
+
+for (const [control, message] of [
+  ["Store fails", "The store refused"],
+  ["Purchases are cancelled", "Purchase cancelled"],
+]) {
+  test(`"${control}" changes nothing and shows a message`, async ({ page, app }) => {
+    await page.goto("/settings");
+    await app.switch(control).check();
+    await app.tap("Subscribe");
+    await expect(app.button("Close")).toBeVisible();
+    await app.tap("Subscribe");
+    await expect(app.text(message)).toBeVisible();
+    await app.tap("Close");
+    await expect(app.text("Not subscribed")).toBeVisible();
+    await expect(app.banner).toBeVisible();
+  });
+}
+
+test("a restore that finds nothing says so", async ({ page, app }) => {
+  await page.goto("/settings");
+  await app.tap("Restore purchases");
+  await expect(page.getByRole("alert")).toContainText("No subscription was found");
+});
+
+test("the test controls set and expire the entitlement", async ({ page, app }) => {
+  await page.goto("/settings");
+  await app.tap("Set ad-free");
+  await expect(app.text("Ad-free until")).toBeVisible();
+  await app.tap("Expire subscription");
+  await expect(app.banner).toBeVisible();
+});
+
+test("a subscriber never glimpses the banner, and a lapse is noticed on foreground", async ({
+  page,
+  app,
+}) => {
+  await app.subscribe();
+  await page.addInitScript(() => {
+    new MutationObserver(
+      () => (window.sawBanner ||= Boolean(document.querySelector("aside")))
+    ).observe(document, { childList: true, subtree: true });
+  });
+  await page.goto("/game/scythe");
+  await app.randomize();
+  expect(await page.evaluate(() => window.sawBanner)).toBe(false);
+
+  await page.evaluate(() => {
+    localStorage.removeItem("pretend-store/1");
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await expect(app.banner).toBeVisible();
+  expect(await page.evaluate(() => window.sawBanner)).toBe(true);
+});
+
+test("ads that fail to load show nothing and block nothing", async ({ page, app }) => {
+  await page.goto("/settings");
+  await app.switch("Ads fail to load").click();
+  await expect(app.banner).toHaveCount(0);
+  await page.goto("/game/dice-throne");
+  for (let draw = 1; draw <= 6; draw++) await app.randomize();
+  await expect(app.interstitial.or(app.banner)).toHaveCount(0);
+  expect(await app.stored("randomizeCount")).toBe(1);
+});
+
+faultTest.describe("a build without the flag", () => {
+  const release = fromRoot("frontend/dist-release");
+  faultTest.use({ webRoot: release });
+
+  faultTest(
+    "has no test controls, on screen or in any platform's bundle",
+    async ({ page, app }) => {
+      await page.goto("/settings");
+      await expect(app.text("unofficial fan tool")).toBeVisible();
+      await expect(app.text("Test controls")).toHaveCount(0);
+
+      for (const platform of ["web", "android", "ios"]) {
+        const folder = join(release, "_expo/static/js", platform);
+        const code = readdirSync(folder)
+          .map((file) => readFileSync(join(folder, file), "latin1"))
+          .join();
+        expect([code.includes("Restore purchases"), code.includes("Simulate reinstall")]).toEqual([
+          true,
+          false,
+        ]);
+      }
+    }
+  );
+});
