@@ -84,3 +84,8 @@ test("a pin changes with what is drawn, and not with names or order", () => {
   assert.deepEqual(pinOf(load(renamed)), pin);
   assert.notEqual(pinOf(load(edited(({ components }) => components.pop()))).data, pin.data);
 });
+
+test("changed artwork gets a new address, so that phones fetch it again", () => {
+  const recolored = load(edited(({ components }) => (components[0].emblem.color = "#123456")));
+  assert.notEqual(recolored.components[0].imageUrl, load(text).components[0].imageUrl);
+});

@@ -4,6 +4,7 @@ import {
   type Fault,
   faultsOfIssues,
   type Game,
+  hashText,
   readGame,
   settingsFor,
 } from "@randomizer/engine";
@@ -37,14 +38,20 @@ export function readGameFile(content: unknown): GameFileReading {
   if (!parsed.success) return { ok: false, faults: faultsOfIssues(parsed.issues) };
   const { id: gameId, cover, emblems, expansions, components } = parsed.output;
 
+  const emblemsById = new Map(
+    components.map(({ id, type, emblem }) => [id, { ...emblems[type], ...emblem }])
+  );
+  // expo-image keeps a picture for as long as its URL stays the same, whatever the headers say.
+  const version = hashText(JSON.stringify([cover, ...[...emblemsById].sort()])).toString(36);
+
   const reading = readGame({
     ...parsed.output,
-    coverUrl: `/art/${gameId}.svg`,
+    coverUrl: `/art/${gameId}.svg?v=${version}`,
     expansions: expansions.map((expansion) => ({ ...expansion, gameId })),
     components: components.map((piece) => ({
       ...piece,
       gameId,
-      imageUrl: `/art/${gameId}/${piece.id}.svg`,
+      imageUrl: `/art/${gameId}/${piece.id}.svg?v=${version}`,
     })),
   });
   if (!reading.ok) return reading;
@@ -52,9 +59,6 @@ export function readGameFile(content: unknown): GameFileReading {
   const faults = [...missingWords(game), ...undrawableCounts(game)];
   if (faults.length > 0) return { ok: false, faults };
 
-  const emblemsById = new Map(
-    components.map(({ id, type, emblem }) => [id, { ...emblems[type], ...emblem }])
-  );
   return { ok: true, entry: { game, cover, emblems: emblemsById } };
 }
 

@@ -7,14 +7,12 @@ import type { CatalogueEntry } from "../catalogue/gameFile";
 export function artRoute(app: FastifyInstance, entries: readonly CatalogueEntry[]): void {
   const pictures = new Map<string, () => string>();
   for (const { game, cover, emblems } of entries) {
-    pictures.set(game.coverUrl, () => drawCover(cover));
-    for (const { id, imageUrl } of game.components) {
-      pictures.set(imageUrl, () => drawEmblem(emblems.get(id) ?? {}));
-    }
+    pictures.set(`${game.id}.svg`, () => drawCover(cover));
+    emblems.forEach((emblem, id) => pictures.set(`${game.id}/${id}.svg`, () => drawEmblem(emblem)));
   }
 
   app.get<{ Params: { "*": string } }>("/art/*", (request, reply) => {
-    const draw = pictures.get(`/art/${request.params["*"]}`);
+    const draw = pictures.get(request.params["*"]);
     if (!draw) return reply.code(404).send({ error: "No such picture" });
     return reply
       .type("image/svg+xml")

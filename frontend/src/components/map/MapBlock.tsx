@@ -39,8 +39,8 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
       words.name(game.components.find((piece) => piece.id === id) ?? { name: id, nameKo: "" }),
     [game, words]
   );
-  // Nobody sees the buttons, so they can follow the drawing a moment later.
-  const lagging = useDeferredValue(setup);
+  // The invisible buttons and the legend can follow the drawing a moment later.
+  const lagging = useDeferredValue<Setup | null>(setup, null);
   const map = describeMap(setup);
   const clashes = findClashes(setup);
   const tiles = [...map.sectors, ...map.deepSpace];
@@ -56,7 +56,7 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
           <View style={StyleSheet.absoluteFill}>
             <StarMap map={map} frame={frame} clashes={clashes} onTurn={editing?.onTurn} />
           </View>
-          <SectorButtons setup={lagging} nameOf={nameOf} onTurn={editing?.onTurn} />
+          {lagging && <SectorButtons setup={lagging} nameOf={nameOf} onTurn={editing?.onTurn} />}
         </View>
       </View>
       {/* Below the map, so that it stays still under a tapping finger. */}
@@ -84,7 +84,9 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
           </View>
         )}
         <SideLegend outlinedNumbers={outlined.sort().join(", ")} />
-        <MarkerLegend shipIds={map.ships.map(({ id }) => id).join(" ")} nameOf={nameOf} />
+        {lagging && (
+          <MarkerLegend shipIds={map.ships.map(({ id }) => id).join(" ")} nameOf={nameOf} />
+        )}
       </Card>
     </>
   );
