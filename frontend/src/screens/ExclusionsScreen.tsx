@@ -62,5 +62,5 @@ function Exclusions({ game }: { game: Game }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  reset: { flexGrow: 1 },
+  reset: { flex: 1 },
 });

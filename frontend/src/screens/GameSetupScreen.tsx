@@ -126,5 +126,5 @@ function GameSetup({ game }: { game: Game }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  randomize: { flexGrow: 1 },
+  randomize: { flex: 1, paddingHorizontal: 8 },
 });

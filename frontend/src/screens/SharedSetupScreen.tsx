@@ -101,5 +101,5 @@ function LinkRefusal({ refusal, game }: { refusal: Refusal; game?: Game }): Reac
 }
 
 const styles = StyleSheet.create({
-  open: { flexGrow: 1 },
+  open: { flex: 1 },
 });

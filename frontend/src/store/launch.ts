@@ -38,6 +38,8 @@ export function watchDevice(): () => void {
 
   const foreground = AppState.addEventListener("change", (state) => {
     if (state !== "active") return;
+    // iOS reports no change of network that happened while the app was in the background.
+    void NetInfo.refresh();
     void refreshAds();
     if (useCatalogueStore.getState().isOffline) void fetchOrJoin();
   });

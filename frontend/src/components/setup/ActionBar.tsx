@@ -38,11 +38,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.panel,
   },
   notices: { gap: 8 },
-  buttons: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 10,
-  },
+  buttons: { flexDirection: "row", alignItems: "center", gap: 10 },
 }));

@@ -67,8 +67,10 @@ export function ExpansionList({
             onPress={() => onOpenChange(!isOpen)}
           />
         </View>
-        <TextButton label={t("setup.all")} onPress={() => onChange([])} />
-        <TextButton label={t("setup.none")} onPress={turnAllOff} />
+        <View style={styles.shortcuts}>
+          <TextButton label={t("setup.all")} onPress={() => onChange([])} />
+          <TextButton label={t("setup.none")} onPress={turnAllOff} />
+        </View>
       </View>
       {isOpen && expansions.map(switchFor)}
     </>
@@ -79,9 +81,9 @@ const useStyles = themedStyles((colors) => ({
   summary: {
     flexDirection: "row",
     flexWrap: "wrap",
-    paddingRight: 8,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  shortcuts: { flexDirection: "row", paddingHorizontal: 8 },
   fold: { flexGrow: 1 },
 }));
