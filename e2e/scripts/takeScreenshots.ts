@@ -1,0 +1,40 @@
+import { type BrowserContextOptions, chromium, type Page } from "@playwright/test";
+import { launchOptions, PHONE } from "../support/chromium";
+import { fromRoot } from "../support/paths";
+import { startRealServer } from "../support/realServer";
+
+const server = await startRealServer();
+const browser = await chromium.launch(launchOptions());
+
+async function capture(
+  name: string,
+  options: BrowserContextOptions,
+  prepare: (page: Page) => Promise<void>
+): Promise<void> {
+  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, ...options });
+  await page.goto(server.url);
+  await prepare(page);
+  await page.waitForTimeout(1000);
+  await page.screenshot({ path: fromRoot(`docs/images/${name}.png`) });
+}
+
+async function draw(page: Page, gameId: string, extraPlayers: number): Promise<void> {
+  await page.getByTestId(`game-${gameId}`).click();
+  await page
+    .getByRole("button", { name: /More players|인원 늘리기/ })
+    .click({ clickCount: extraPlayers });
+  await page.getByRole("button", { name: /Use a seed|시드 입력/ }).click();
+  await page.getByRole("dialog").getByRole("textbox").fill("2027");
+  await page.keyboard.press("Enter");
+}
+
+try {
+  await capture("home", {}, (page) => page.getByRole("checkbox", { name: "Gaia" }).tap());
+  await capture("gaia-project", { colorScheme: "dark" }, (page) => draw(page, "gaia-project", 2));
+  await capture("arnak-korean", { locale: "ko-KR" }, (page) =>
+    draw(page, "lost-ruins-of-arnak", 1)
+  );
+} finally {
+  await browser.close();
+  server.close();
+}
