@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Each row and heading watches the store itself, so a check redraws two lines, not the list. */
-export const ExclusionList = memo(function ExclusionList({ game, pieces }: Props): ReactNode {
+export function ExclusionList({ game, pieces }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useCatalogueWords();
   const styles = useStyles();
@@ -50,7 +50,7 @@ export const ExclusionList = memo(function ExclusionList({ game, pieces }: Props
       renderItem={({ item }) => <ExclusionRow gameId={game.id} piece={item} />}
     />
   );
-});
+}
 
 function isExcluded(state: SavedState, gameId: string, { id }: Component): boolean {
   return choicesOf(state, gameId).excludedComponentIds.includes(id);

@@ -1,10 +1,5 @@
-import {
-  excludableComponents,
-  type Game,
-  type SetupSettings,
-  settingsFor,
-} from "@randomizer/engine";
-import { memo, type ReactNode } from "react";
+import { excludableComponents, type Game, settingsFor } from "@randomizer/engine";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ExpansionList } from "../../components/setup/ExpansionList";
 import { PlayerStepper } from "../../components/setup/PlayerStepper";
@@ -13,26 +8,20 @@ import { Card } from "../../components/shared/Card";
 import { Icon } from "../../components/shared/Icon";
 import { Row } from "../../components/shared/Row";
 import { changeChoices, choicesOf, useUserStore } from "../../store/userStore";
+import { useSettings, useSettingsBeforeExclusions } from "./useSettings";
 
 interface Props {
   game: Game;
-  settings: SetupSettings;
   areExpansionsOpen: boolean;
   onExpansionsOpenChange: (isOpen: boolean) => void;
   onEditExclusions: () => void;
   onUseSeed: () => void;
 }
 
-export const SetupControls = memo(function SetupControls({
-  game,
-  settings,
-  ...screen
-}: Props): ReactNode {
+export function SetupControls({ game, ...screen }: Props): ReactNode {
   const { t } = useTranslation();
+  const settings = useSettingsBeforeExclusions(game);
   const disabledIds = useUserStore((state) => choicesOf(state, game.id).disabledExpansionIds);
-  const inEffect = excludableComponents(game, settings).filter(({ id }) =>
-    settings.excludedComponentIds.includes(id)
-  );
 
   function setDisabled(disabledExpansionIds: string[]): void {
     changeChoices(game.id, (current) => {
@@ -57,13 +46,7 @@ export const SetupControls = memo(function SetupControls({
         onOpenChange={screen.onExpansionsOpenChange}
       />
       <Row label={t("setup.exclusions")} onPress={screen.onEditExclusions}>
-        <AppText
-          testID="exclusion-count"
-          variant="number"
-          tone={inEffect.length > 0 ? "primary" : "quiet"}
-        >
-          {inEffect.length}
-        </AppText>
+        <ExclusionsInEffect game={game} />
         <Icon name="chevron-right" tone="quiet" />
       </Row>
       <Row label={t("seed.use")} onPress={screen.onUseSeed}>
@@ -71,4 +54,16 @@ export const SetupControls = memo(function SetupControls({
       </Row>
     </Card>
   );
-});
+}
+
+function ExclusionsInEffect({ game }: { game: Game }): ReactNode {
+  const settings = useSettings(game);
+  const { length } = excludableComponents(game, settings).filter(({ id }) =>
+    settings.excludedComponentIds.includes(id)
+  );
+  return (
+    <AppText testID="exclusion-count" variant="number" tone={length > 0 ? "primary" : "quiet"}>
+      {length}
+    </AppText>
+  );
+}

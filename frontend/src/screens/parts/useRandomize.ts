@@ -6,7 +6,7 @@ import { fetchOrJoin, gameIn, useCatalogueStore } from "../../store/catalogueSto
 import { announce, toast } from "../../store/messages";
 import { randomize } from "../../store/results";
 
-interface Randomizer {
+export interface Randomizer {
   draw: (seed: number) => Promise<void>;
   isWaiting: boolean;
   /** A tap was refused for want of a fresh catalogue, and there still is none. */

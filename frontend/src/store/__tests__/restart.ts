@@ -1,20 +1,20 @@
 /** Loads the app's modules afresh, as after a restart, on storage that holds `stored`. */
 export function restart(stored = {}) {
   jest.resetModules();
-  const storage = require("@react-native-async-storage/async-storage");
+  const storage = jest.requireMock("@react-native-async-storage/async-storage");
   storage.__INTERNAL_MOCK_STORAGE__ = stored;
   return {
     storage,
     stored,
-    axios: require("axios"),
-    ...require("../../services"),
-    ...require("../../services/local/pretendStore"),
-    ...require("../adStore"),
-    ...require("../catalogueStore"),
-    ...require("../persistence"),
-    ...require("../results"),
-    ...require("../subscription"),
-    ...require("../userStore"),
+    axios: jest.requireActual("axios"),
+    ...jest.requireActual("../../services"),
+    ...jest.requireActual("../../services/local/pretendStore"),
+    ...jest.requireActual("../adStore"),
+    ...jest.requireActual("../catalogueStore"),
+    ...jest.requireActual("../persistence"),
+    ...jest.requireActual("../results"),
+    ...jest.requireActual("../subscription"),
+    ...jest.requireActual("../userStore"),
   };
 }
 
