@@ -4,7 +4,7 @@ import { Random } from "./random";
 import { findDeal } from "./search";
 import { type Chain, fits, freeCandidates, type Task } from "./task";
 
-/** The tightest pool of a built-in game accepts about one hand in ten. */
+/** The tightest pool of a built-in game accepts more than one hand in ten. */
 const MAX_HANDS = 2000;
 
 /** Deals chains that `settleChain` has accepted. */
