@@ -76,7 +76,10 @@ test("the Lost Fleet example is drawn as known", async ({ app }) => {
 
 test("a tap on a sector's rim turns that sector", async ({ app }) => {
   await show(app, 2, known.firstGames[0].mapLayout);
-  await app.byId("sector-3").hover();
+  // A raw tap neither waits nor scrolls, and the rim must lie clear of the header.
+  await app.settled();
+  await expect(app.page.getByTestId("double-tap-shield")).toHaveCount(0);
+  await app.byId("sector-3").evaluate((button) => button.scrollIntoView({ block: "center" }));
   const { x, y, width, height } = await app.byId("sector-3").boundingBox();
   await app.page.touchscreen.tap(x + width / 2, y - height / 6);
   await expect(app.byId("sector-3")).toHaveAccessibleName("Sector 03, position 4, turned 60°");
