@@ -1,7 +1,7 @@
 export * from "./model/game";
 export * from "./model/setup";
 export { type Fault, faultsOfIssues } from "./model/faults";
-export { isSeed, MAX_SEED } from "./model/primitives";
+export { isSeed, MAX_SEED, timestampSchema } from "./model/primitives";
 export type { Problem } from "./model/problem";
 export { readGame } from "./readGame";
 

@@ -1,7 +1,7 @@
 import { idsOf } from "../lists";
 import type { Component } from "../model/game";
 import type { Seat, Section, Setup } from "../model/setup";
-import type { Table } from "./plan";
+import { handOfSeat, type Table } from "./plan";
 import type { Task } from "./task";
 
 /** Sorts what was dealt into the table's sections and each seat's hands. */
@@ -15,7 +15,7 @@ export function layOut(
   for (let seat = 1; seat <= playerCount; seat++) seats.push({ seat, componentIds: [], hands: [] });
 
   for (const task of tasks) {
-    const { key, toSeats, count } = task.step;
+    const { key, toSeats } = task.step;
     const dealt = table.get(key);
     if (!dealt) continue;
     if (!toSeats) {
@@ -23,7 +23,7 @@ export function layOut(
       continue;
     }
     seats.forEach(({ componentIds, hands }, index) => {
-      const hand = sectionOf(task, dealt.slice(index * count, (index + 1) * count));
+      const hand = sectionOf(task, handOfSeat(task.step, dealt, index));
       hands.push(hand);
       componentIds.push(...hand.componentIds);
     });

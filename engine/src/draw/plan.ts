@@ -68,3 +68,12 @@ export function stepOf(
 export function isExcludable({ method = "pick" }: Step): boolean {
   return method === "pick";
 }
+
+/** One seat's share of what a seat step has dealt. */
+export function handOfSeat(
+  { count }: Step,
+  dealt: readonly Component[],
+  seatIndex: number
+): Component[] {
+  return dealt.slice(seatIndex * count, (seatIndex + 1) * count);
+}

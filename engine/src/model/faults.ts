@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import type { Component, Game } from "./game";
 import { idSchema, playerCountSchema, wholeNumber } from "./primitives";
-import type { Condition, Recipe, RecipeStep } from "./recipe";
+import { type Condition, matchesWhere, type Recipe } from "./recipe";
 
 /** A mistake in a game's data, at a dotted path such as `components.3.id`. */
 export interface Fault {
@@ -23,10 +23,6 @@ export function faultsOfIssues(issues: readonly v.BaseIssue<unknown>[], prefix =
     field: prefix + (v.getDotPath(issue) ?? "(top level)"),
     message: issue.message,
   }));
-}
-
-export function matchesWhere({ attrs }: Component, { where = {} }: RecipeStep): boolean {
-  return Object.entries(where).every(([attr, value]) => attrs[attr] === value);
 }
 
 /** Finds what a schema cannot: repeated ids, and references to things that are not there. */
@@ -70,7 +66,7 @@ function auditRecipe(audit: Audit, { steps }: Recipe, components: Component[]): 
   steps.forEach((step, index) => {
     const field = `recipe.steps.${index}`;
     const pool = components.filter(
-      (piece) => piece.type === step.type && matchesWhere(piece, step)
+      (piece) => piece.type === step.type && matchesWhere(step, piece.attrs)
     );
     if (pool.length === 0) audit.report(`${field}.type`, `No "${step.type}" component to draw`);
     if (step.count === 0 && !step.plusPlayers) audit.report(`${field}.count`, "Deals nothing");

@@ -11,9 +11,9 @@ import {
 } from "./primitives";
 import { conditionSchema, recipeSchema } from "./recipe";
 
-export const labelSchema = v.object({ name: textSchema, nameKo: optionalTextSchema });
+const labelSchema = v.object({ name: textSchema, nameKo: optionalTextSchema });
 
-export const expansionSchema = v.object({
+const expansionSchema = v.object({
   id: idSchema,
   gameId: idSchema,
   ...labelSchema.entries,
@@ -23,7 +23,7 @@ export const expansionSchema = v.object({
   requiresExpansionId: v.optional(idSchema),
 });
 
-export const componentSchema = v.object({
+const componentSchema = v.object({
   id: idSchema,
   gameId: idSchema,
   expansionId: v.nullish(idSchema, null),
@@ -37,14 +37,14 @@ export const componentSchema = v.object({
 });
 
 /** The heading of what one step dealt, and the name of each place that it fills. */
-export const headingSchema = v.object({
+const headingSchema = v.object({
   key: keySchema,
   ...labelSchema.entries,
   places: v.optional(v.array(labelSchema)),
 });
 
 /** A line for the table. With `section`, it stands under that heading and nowhere else. */
-export const noteSchema = v.object({
+const noteSchema = v.object({
   text: textSchema,
   textKo: optionalTextSchema,
   section: v.optional(keySchema),
@@ -87,6 +87,5 @@ export const gameSchema = v.object({
 export type Label = v.InferOutput<typeof labelSchema>;
 export type Expansion = v.InferOutput<typeof expansionSchema>;
 export type Component = v.InferOutput<typeof componentSchema>;
-export type Heading = v.InferOutput<typeof headingSchema>;
 export type Note = v.InferOutput<typeof noteSchema>;
 export type Game = v.InferOutput<typeof gameSchema>;

@@ -11,7 +11,7 @@ export const idSchema = v.pipe(
 
 export const idsSchema = v.array(idSchema);
 
-/** The name of a component type, an attribute, a step or a ruleset. */
+/** The name of a component type, an attribute or a step. */
 export const keySchema = v.pipe(
   v.string(),
   v.regex(/^[a-z][a-zA-Z0-9-]{0,63}$/, "A key is letters, digits and hyphens, starting lowercase")
@@ -28,6 +28,7 @@ export function wholeNumber(min: number, max: number): v.GenericSchema<number> {
 
 export const playerCountSchema = wholeNumber(1, 20);
 export const dataVersionSchema = wholeNumber(1, Number.MAX_SAFE_INTEGER);
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 export const attrsSchema = v.record(keySchema, v.union([v.string(), v.number()]));
 
 export function isSeed(value: number): boolean {

@@ -44,3 +44,7 @@ export const recipeSchema = v.strictObject({
 export type Condition = v.InferOutput<typeof conditionSchema>;
 export type RecipeStep = v.InferOutput<typeof recipeStepSchema>;
 export type Recipe = v.InferOutput<typeof recipeSchema>;
+
+export function matchesWhere({ where = {} }: RecipeStep, attrs: Record<string, unknown>): boolean {
+  return Object.entries(where).every(([attr, value]) => attrs[attr] === value);
+}

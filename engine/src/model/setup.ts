@@ -6,6 +6,7 @@ import {
   keySchema,
   MAX_SEED,
   playerCountSchema,
+  timestampSchema,
   wholeNumber,
 } from "./primitives";
 
@@ -74,7 +75,7 @@ const setupSchema = v.object({
 
 export const resultSchema = v.object({
   id: v.string(),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: timestampSchema,
   ...setupSchema.entries,
 });
 

@@ -1,10 +1,9 @@
-import type { Plan, Rule, Step } from "../draw/plan";
+import { handOfSeat, type Plan, type Rule, type Step } from "../draw/plan";
 import type { Pools } from "../draw/pools";
 import { Random } from "../draw/random";
 import { meetsCondition } from "../draw/settings";
-import { matchesWhere } from "../model/faults";
 import type { Component, Game } from "../model/game";
-import type { Recipe, RecipeStep } from "../model/recipe";
+import { matchesWhere, type Recipe, type RecipeStep } from "../model/recipe";
 import type { Setup, SetupSettings } from "../model/setup";
 
 type Pairs = NonNullable<RecipeStep["banned"]>;
@@ -33,7 +32,7 @@ function stepFrom(source: RecipeStep, pools: Pools, playerCount: number, earlier
   const step: Step = {
     key,
     type,
-    pool: pools(type).filter((piece) => matchesWhere(piece, source)),
+    pool: pools(type).filter((piece) => matchesWhere(source, piece.attrs)),
     count: source.count + (source.plusPlayers ? playerCount : 0),
     toSeats: source.to === "seats",
     optional,
@@ -57,9 +56,9 @@ function keepsApart(
     if (pairsOfPiece.length === 0) return true;
 
     const seatIndex = Math.floor(hand.length / step.count);
-    const holdsPartner = ({ toSeats, count }: Step, dealt: readonly Component[] = []): boolean => {
-      const isPerSeat = scope === "seat" && step.toSeats && toSeats;
-      const nearby = isPerSeat ? dealt.slice(seatIndex * count, (seatIndex + 1) * count) : dealt;
+    const holdsPartner = (source: Step, dealt: readonly Component[] = []): boolean => {
+      const isPerSeat = scope === "seat" && step.toSeats && source.toSeats;
+      const nearby = isPerSeat ? handOfSeat(source, dealt, seatIndex) : dealt;
       return nearby.some(({ id }) => pairsOfPiece.some((pair) => pair.includes(id)));
     };
     return (

@@ -1,6 +1,5 @@
+import { timestampSchema } from "@randomizer/engine";
 import * as v from "valibot";
-
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 export const entitlementSchema = v.object({
   adFree: v.boolean(),

@@ -16,12 +16,15 @@ export interface CachedGame {
   json: string;
 }
 
+/** Undefined for an entry that is no valid game. */
+export function cachedGameOf(entry: unknown, json: string): CachedGame | undefined {
+  const reading = readGame(entry);
+  return reading.ok ? { game: reading.game, json } : undefined;
+}
+
 export async function readCache(): Promise<CachedGame[]> {
   const { texts } = await readStorage(GAME_PREFIX);
-  return [...texts.values()].flatMap((json) => {
-    const reading = readGame(parseJson(json));
-    return reading.ok ? [{ game: reading.game, json }] : [];
-  });
+  return [...texts.values()].flatMap((json) => cachedGameOf(parseJson(json), json) ?? []);
 }
 
 /** Stores the games that are not among `stored`, and drops those that are gone or do not fit. */

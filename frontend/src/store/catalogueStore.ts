@@ -1,8 +1,8 @@
-import { type Game, readGame } from "@randomizer/engine";
+import type { Game } from "@randomizer/engine";
 import { create } from "zustand";
 import { fetchCatalogue } from "../api/fetchCatalogue";
 import { withTimeout } from "../utils/withTimeout";
-import { type CachedGame, readCache, writeCache } from "./catalogueCache";
+import { type CachedGame, cachedGameOf, readCache, writeCache } from "./catalogueCache";
 import { STORAGE_PATIENCE_MS } from "./readStorage";
 
 interface CatalogueState {
@@ -93,9 +93,7 @@ function readEntries(entries: readonly unknown[]): CachedGame[] {
 function readEntry(entry: unknown, earlier?: CachedGame): CachedGame | undefined {
   try {
     const json = JSON.stringify(entry);
-    if (json === earlier?.json) return earlier;
-    const reading = readGame(entry);
-    return reading.ok ? { game: reading.game, json } : undefined;
+    return json === earlier?.json ? earlier : cachedGameOf(entry, json);
   } catch {
     // Nested too deeply to write out again.
     return undefined;

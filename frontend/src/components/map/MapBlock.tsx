@@ -11,6 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { useCatalogueWords } from "../../i18n/catalogueWords";
 import { space } from "../../theme/boardColors";
 import { GUTTER } from "../../theme/theme";
+import { AfterFirstFrame } from "../shared/AfterFirstFrame";
 import { AppText } from "../shared/AppText";
 import { Card } from "../shared/Card";
 import { Notice } from "../shared/Notice";
@@ -39,7 +40,7 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
       words.name(game.components.find((piece) => piece.id === id) ?? { name: id, nameKo: "" }),
     [game, words]
   );
-  // The invisible buttons and the legend can follow the drawing a moment later.
+  // Nobody sees the buttons, so they can follow the drawing a moment later.
   const lagging = useDeferredValue<Setup | null>(setup, null);
   const map = describeMap(setup);
   const clashes = findClashes(setup);
@@ -84,9 +85,9 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
           </View>
         )}
         <SideLegend outlinedNumbers={outlined.sort().join(", ")} />
-        {lagging && (
+        <AfterFirstFrame>
           <MarkerLegend shipIds={map.ships.map(({ id }) => id).join(" ")} nameOf={nameOf} />
-        )}
+        </AfterFirstFrame>
       </Card>
     </>
   );

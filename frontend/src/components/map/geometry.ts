@@ -42,7 +42,7 @@ export interface TilePaths {
   outline: string;
 }
 
-// A layout has at most 28 tile places, and they never move.
+// A layout has at most 18 tile places, and they never move.
 const pathsByPlace = new Map<string, TilePaths>();
 
 /** SVG path data for a tile that covers `hexes`. */

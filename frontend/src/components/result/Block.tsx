@@ -4,6 +4,7 @@ import { GUTTER } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
 import { Card } from "../shared/Card";
 import { Icon } from "../shared/Icon";
+import type { BlockProps } from "./resultReader";
 
 interface Props {
   id: string;
@@ -22,6 +23,19 @@ export function Block({ id, title, notes = [], children }: Props): ReactNode {
       {children}
       <Notes notes={notes} />
     </Card>
+  );
+}
+
+/** A card under a section's own heading and notes. */
+export function HeadedBlock({
+  reader,
+  sectionKey,
+  children,
+}: BlockProps & Pick<Props, "children">): ReactNode {
+  return (
+    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+      {children}
+    </Block>
   );
 }
 

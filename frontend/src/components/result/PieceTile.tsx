@@ -5,16 +5,14 @@ import { Artwork } from "../shared/Artwork";
 import type { Piece } from "./resultReader";
 
 /** A piece for a narrow column: its emblem above its name. */
-export function PieceTile({ piece }: { piece: Piece | undefined }): ReactNode {
+export function PieceTile({ piece }: { piece: Piece }): ReactNode {
   return (
-    piece && (
-      <View testID="piece" style={styles.tile}>
-        <Artwork path={piece.imageUrl} />
-        <AppText variant="caption" style={styles.name}>
-          {piece.name}
-        </AppText>
-      </View>
-    )
+    <View testID="piece" style={styles.tile}>
+      <Artwork path={piece.imageUrl} />
+      <AppText variant="caption" style={styles.name}>
+        {piece.name}
+      </AppText>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Block } from "./Block";
+import { HeadedBlock } from "./Block";
 import { PieceRow } from "./PieceRow";
 import type { BlockProps } from "./resultReader";
 
@@ -11,11 +11,11 @@ export function SectionBlock({
 }: BlockProps & { children?: ReactNode }): ReactNode {
   const places = reader.placesOf(sectionKey);
   return (
-    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+    <HeadedBlock reader={reader} sectionKey={sectionKey}>
       {reader.piecesOf(sectionKey).map((piece, index) => (
         <PieceRow key={index} piece={piece} place={places[index]} />
       ))}
       {children}
-    </Block>
+    </HeadedBlock>
   );
 }

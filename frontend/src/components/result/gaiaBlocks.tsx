@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
 import { Artwork } from "../shared/Artwork";
-import { Block } from "./Block";
+import { Block, HeadedBlock } from "./Block";
 import { GridRow } from "./GridRow";
 import { NumberedKey, NumberedRows } from "./NumberedPieces";
 import { PieceRow } from "./PieceRow";
@@ -57,10 +57,10 @@ export function ResearchBoard({ reader }: BlockProps): ReactNode {
 export function RoundTrack({ reader, sectionKey }: BlockProps): ReactNode {
   const rows = [reader.piecesOf(sectionKey)];
   return (
-    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+    <HeadedBlock reader={reader} sectionKey={sectionKey}>
       <NumberedRows rows={rows} />
       <NumberedKey rows={rows} />
-    </Block>
+    </HeadedBlock>
   );
 }
 

@@ -5,7 +5,7 @@ import { disciplineColors } from "../../theme/boardColors";
 import { themedStyles } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
 import { Artwork } from "../shared/Artwork";
-import { Block } from "./Block";
+import { HeadedBlock } from "./Block";
 import { GridRow } from "./GridRow";
 import { NumberedKey, NumberedRows } from "./NumberedPieces";
 import { PieceRow } from "./PieceRow";
@@ -29,7 +29,7 @@ export function InnovationBoard({ reader, sectionKey }: BlockProps): ReactNode {
   const styles = useStyles();
   const innovations = inRows(reader.piecesOf(sectionKey));
   return (
-    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+    <HeadedBlock reader={reader} sectionKey={sectionKey}>
       <NumberedRows rows={innovations} />
       <GridRow>
         {DISCIPLINES.map((discipline) => (
@@ -54,7 +54,7 @@ export function InnovationBoard({ reader, sectionKey }: BlockProps): ReactNode {
         {t("innovation.key")}
       </AppText>
       <NumberedKey rows={innovations} />
-    </Block>
+    </HeadedBlock>
   );
 }
 
@@ -64,7 +64,7 @@ export function ScoringTiles({ reader, sectionKey }: BlockProps): ReactNode {
   const styles = useStyles();
   const places = reader.placesOf(sectionKey);
   return (
-    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+    <HeadedBlock reader={reader} sectionKey={sectionKey}>
       {reader.piecesOf(sectionKey).map(({ name, imageUrl }, index) => {
         const [left, right] = name.split(" / ");
         return (
@@ -92,7 +92,7 @@ export function ScoringTiles({ reader, sectionKey }: BlockProps): ReactNode {
           </View>
         );
       })}
-    </Block>
+    </HeadedBlock>
   );
 }
 
@@ -100,7 +100,7 @@ export function SoloTerrains({ reader, sectionKey }: BlockProps): ReactNode {
   const styles = useStyles();
   const factions = reader.piecesOf("soloFaction");
   return (
-    <Block id={sectionKey} title={reader.titleOf(sectionKey)} notes={reader.notesOf(sectionKey)}>
+    <HeadedBlock reader={reader} sectionKey={sectionKey}>
       {reader.piecesOf(sectionKey).map((terrain, index) => (
         <Fragment key={index}>
           <PieceRow piece={terrain} />
@@ -111,7 +111,7 @@ export function SoloTerrains({ reader, sectionKey }: BlockProps): ReactNode {
           </View>
         </Fragment>
       ))}
-    </Block>
+    </HeadedBlock>
   );
 }
 
