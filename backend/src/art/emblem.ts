@@ -1,17 +1,21 @@
+import { isBright } from "./color";
 import { iconMarkup } from "./icons";
-import { letteringMarkup, letteringWidth } from "./lettering";
+import { letteringIn, letteringMarkup, letteringWidth } from "./lettering";
 import type { Emblem } from "./schema";
-import { backdrop, svgDocument } from "./svg";
+import { backdrop, CORNER_RADIUS, svgDocument } from "./svg";
+import { drawTile } from "./tile";
 
 const DARK = "#14141a";
 const LIGHT = "#ffffff";
+const RIM_WIDTH = 3;
 
-/** Keeps a black emblem from vanishing on a dark theme. */
-const RIM = `<rect width="100" height="100" rx="23" fill="none" stroke="${LIGHT}" stroke-opacity="0.2" stroke-width="5"/>`;
+export function drawEmblem(emblem: Emblem): string {
+  return emblem.silhouette ? drawTile(emblem.silhouette, emblem.face ?? []) : drawPlain(emblem);
+}
 
-export function drawEmblem({ color = "#435267", icon, badge, label }: Emblem): string {
+function drawPlain({ color = "#435267", icon, badge, label }: Emblem): string {
   const ink = isBright(color) ? DARK : LIGHT;
-  const parts = [backdrop(color), RIM];
+  const parts = [backdrop(color), rim(ink)];
   if (icon) {
     const sharesSpace = Boolean(label ?? badge);
     parts.push(sharesSpace ? iconMarkup(icon, 44, 42, 64, ink) : iconMarkup(icon, 50, 50, 74, ink));
@@ -31,17 +35,20 @@ export function drawEmblem({ color = "#435267", icon, badge, label }: Emblem): s
   return svgDocument(parts);
 }
 
-function cornerLabel(label: string): string {
-  const size = 34;
-  const width = Math.max(38, letteringWidth(label, size) + 14);
-  return (
-    `<rect x="${100 - width}" y="62" width="${width + 12}" height="50" rx="12" fill="${DARK}"/>` +
-    letteringMarkup(label, 99 - width / 2, 80, size, LIGHT)
-  );
+/** Keeps a black emblem from vanishing on a dark theme, and a white one on a light theme. */
+function rim(ink: string): string {
+  const [inset, side] = [RIM_WIDTH / 2, 100 - RIM_WIDTH];
+  return `<rect x="${inset}" y="${inset}" width="${side}" height="${side}" rx="${CORNER_RADIUS - inset}" fill="none" stroke="${ink}" stroke-opacity="0.25" stroke-width="${RIM_WIDTH}"/>`;
 }
 
-function isBright(color: string): boolean {
-  const channel = (index: number): number =>
-    parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16);
-  return 0.299 * channel(0) + 0.587 * channel(1) + 0.114 * channel(2) > 140;
+/** Stays inside the rim, or its dark plate would look like a bite on a dark theme. */
+function cornerLabel(label: string): string {
+  const [edge, radius] = [100 - RIM_WIDTH, CORNER_RADIUS - RIM_WIDTH];
+  const width = Math.min(74, Math.max(36, Math.round(letteringWidth(label, 34)) + 14));
+  const left = edge - width;
+  const plate = `M${edge} 61V${edge - radius}a${radius} ${radius} 0 0 1 -${radius} ${radius}H${left}V73q0-12 12-12z`;
+  return (
+    `<path d="${plate}" fill="${DARK}"/>` +
+    letteringIn(label, [left + 6, 67, width - 14, 24], LIGHT)
+  );
 }

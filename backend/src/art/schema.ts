@@ -1,13 +1,15 @@
 import * as v from "valibot";
+import { colorSchema } from "./color";
 import { isIconName } from "./icons";
+import type { Kit, Silhouette } from "./kit";
+import { type Panel, panelSchema } from "./panel";
 
-const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i, "A color looks like #1a2b3c"));
 const iconSchema = v.pipe(
   v.string(),
   v.check(isIconName, ({ input }) => `No icon is named "${input}"`)
 );
 
-export const emblemSchema = v.strictObject({
+const plainEmblemSchema = v.strictObject({
   color: v.optional(colorSchema),
   icon: v.optional(iconSchema),
   /** A second, smaller icon in the corner. */
@@ -26,5 +28,37 @@ export const coverSchema = v.strictObject({
   motif: v.picklist(["hexes", "rays", "stars", "waves"]),
 });
 
-export type Emblem = v.InferOutput<typeof emblemSchema>;
+/** Either plain, or a tile: a silhouette with symbols on its face. */
+export interface Emblem extends v.InferOutput<typeof plainEmblemSchema> {
+  silhouette?: Silhouette;
+  face?: Panel[];
+}
 export type Cover = v.InferOutput<typeof coverSchema>;
+
+/** Replaces each name with the kit's drawing, so that an emblem can be drawn on its own. */
+export function emblemSchema({ symbols, silhouettes }: Kit): v.GenericSchema<unknown, Emblem> {
+  const silhouetteSchema = v.pipe(
+    v.string(),
+    v.check(
+      (name) => Object.hasOwn(silhouettes, name),
+      ({ input }) => `No silhouette is named "${input}"`
+    ),
+    v.transform((name) => silhouettes[name])
+  );
+  return v.strictObject({
+    ...plainEmblemSchema.entries,
+    silhouette: v.optional(silhouetteSchema),
+    face: v.optional(v.array(panelSchema(symbols))),
+  });
+}
+
+/** What is wrong with an emblem whose fields are each valid, once it has its type's defaults. */
+export function conflictIn({ silhouette, face, ...plain }: Emblem): string | undefined {
+  if (!silhouette) return face && `A "face" needs a "silhouette"`;
+  const [plainField] = Object.keys(plain);
+  if (plainField) return `"${plainField}" does not go with a "silhouette"`;
+  if (face && face.length > silhouette.panels.length) {
+    return `The "face" has ${face.length} panels, and its silhouette ${silhouette.panels.length}`;
+  }
+  return undefined;
+}

@@ -4,12 +4,13 @@ import {
   type Fault,
   faultsOfIssues,
   type Game,
-  hashText,
   readGame,
   settingsFor,
 } from "@randomizer/engine";
 import * as v from "valibot";
-import { type Cover, coverSchema, type Emblem, emblemSchema } from "../art/schema";
+import { type Kit, kitSchema } from "../art/kit";
+import { conflictIn, type Cover, coverSchema, type Emblem, emblemSchema } from "../art/schema";
+import { artVersion } from "../art/version";
 
 /** A game as the app receives it, with the artwork that its URLs stand for. */
 export interface CatalogueEntry {
@@ -22,27 +23,45 @@ export interface CatalogueEntry {
 export type GameFileReading = { ok: true; entry: CatalogueEntry } | { ok: false; faults: Fault[] };
 
 /** What a data file has besides a `Game`. The engine checks the rest. */
-const artSchema = v.looseObject({
-  id: v.string(),
-  cover: coverSchema,
+interface ArtFields {
+  id: string;
+  cover: Cover;
   /** By component type: what a component's own emblem does not say. */
-  emblems: v.optional(v.record(v.string(), emblemSchema), {}),
-  expansions: v.optional(v.array(v.looseObject({})), []),
-  components: v.array(
-    v.looseObject({ id: v.string(), type: v.string(), emblem: v.optional(emblemSchema) })
-  ),
-});
+  emblems: Record<string, Emblem>;
+  expansions: object[];
+  components: { id: string; type: string; emblem?: Emblem }[];
+}
+
+function artSchema(kit: Kit): v.GenericSchema<unknown, ArtFields> {
+  const emblem = emblemSchema(kit);
+  return v.looseObject({
+    id: v.string(),
+    cover: coverSchema,
+    emblems: v.optional(v.record(v.string(), emblem), {}),
+    expansions: v.optional(v.array(v.looseObject({})), []),
+    components: v.array(
+      v.looseObject({ id: v.string(), type: v.string(), emblem: v.optional(emblem) })
+    ),
+  });
+}
 
 export function readGameFile(content: unknown): GameFileReading {
-  const parsed = v.safeParse(artSchema, content);
+  const kit = v.safeParse(kitSchema, content);
+  if (!kit.success) return { ok: false, faults: faultsOfIssues(kit.issues) };
+  const parsed = v.safeParse(artSchema(kit.output), content);
   if (!parsed.success) return { ok: false, faults: faultsOfIssues(parsed.issues) };
   const { id: gameId, cover, emblems, expansions, components } = parsed.output;
 
-  const emblemsById = new Map(
-    components.map(({ id, type, emblem }) => [id, { ...emblems[type], ...emblem }])
+  const merged = components.map(
+    ({ id, type, emblem }) => [id, { ...emblems[type], ...emblem }] as const
   );
-  // expo-image keeps a picture for as long as its URL stays the same, whatever the headers say.
-  const version = hashText(JSON.stringify([cover, ...[...emblemsById].sort()])).toString(36);
+  const conflicts = merged.flatMap(([, emblem], index) => {
+    const message = conflictIn(emblem);
+    return message ? { field: `components.${index}.emblem`, message } : [];
+  });
+  if (conflicts.length > 0) return { ok: false, faults: conflicts };
+  const emblemsById = new Map(merged);
+  const version = artVersion(cover, emblemsById);
 
   const reading = readGame({
     ...parsed.output,
