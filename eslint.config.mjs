@@ -27,6 +27,7 @@ export default defineConfig(
     rules: {
       ...Object.assign({}, ...typescript.configs.strict.map(({ rules }) => rules)),
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },
   },
   {

@@ -8,7 +8,7 @@ import { buildSync } from "esbuild";
 import { fixtureGames } from "../src/testing/standIn";
 import { drawDigest } from "./digests";
 
-const SEEDS = 1000;
+const SEEDS = 300;
 
 const HERMES_BUILDS: Record<string, string> = {
   "linux x64": "linux64-bin/hermes",

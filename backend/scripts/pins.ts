@@ -1,10 +1,9 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { drawSetup, type Game, hashText, settingsFor } from "@randomizer/engine";
-import { BUILT_IN_CATALOGUE } from "../src/paths";
 import { drawDigest } from "./digests";
 
-export const PINS_FILE: string = join(BUILT_IN_CATALOGUE, "__tests__", "pins.json");
+export const PINS_FILE: string = join(import.meta.dirname, "pins.json");
 
 /** What must not change while a game's `dataVersion` stays the same. */
 export interface Pin {
@@ -36,11 +35,13 @@ function dataDigest({
   minPlayers,
   maxPlayers,
   recipe,
+  options,
   expansions,
   components,
 }: Game): number {
   const facts = [
     [ruleset, minPlayers, maxPlayers, recipe],
+    ...options.map(({ id, when, values }) => [id, when, values.map((value) => value.id)]),
     ...expansions.map(({ id, neededFromPlayers, requiresExpansionId }) => [
       id,
       neededFromPlayers,

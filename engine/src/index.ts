@@ -1,27 +1,41 @@
-export * from "./model/game";
-export * from "./model/setup";
-export { type Fault, faultsOfIssues } from "./model/faults";
-export { isSeed, MAX_SEED, timestampSchema } from "./model/primitives";
+export type { Component, Expansion, Game, Note, Option } from "./model/game";
+export { isSeed, type Label, MAX_SEED, timestampSchema } from "./model/primitives";
 export type { Problem } from "./model/problem";
-export { readGame } from "./readGame";
+export * from "./model/setup";
 
+export { type Fault, faultsOfIssues } from "./audit/audit";
+export { readGame } from "./audit/readGame";
+export { vetGame } from "./audit/vetGame";
+
+export { checkSettings, drawSetup } from "./draw/drawSetup";
+export * from "./draw/exclusions";
+export type { Draw } from "./draw/finish";
+export { settingsInEffect } from "./draw/prepare";
 export { hashText } from "./draw/random";
-export { choicesFor, DEFAULT_CHOICES, playerRange, settingsFor } from "./draw/settings";
-export { checkSettings, type Draw, drawSetup, excludableComponents } from "./drawSetup";
-export { notesFor } from "./notes";
-export { canDraw } from "./rulesets";
-
-export { shipCargoOf } from "./rulesets/gaia-project/lostFleet";
-export type { Clash } from "./rulesets/gaia-project/map/board";
-export * from "./rulesets/gaia-project/map/describeMap";
-export type { Hex } from "./rulesets/gaia-project/map/hex";
+export { MAX_REDRAWS, redraw } from "./draw/redraw";
 export {
-  findClashes,
-  isTurnedByHand,
-  resetRotations,
-  rotateSector,
-} from "./rulesets/gaia-project/map/rotations";
-export type { PlanetType } from "./rulesets/gaia-project/map/tiles";
+  boxesInPlay,
+  choicesFor,
+  DEFAULT_CHOICES,
+  type OptionInPlay,
+  optionsInPlay,
+  playerRange,
+  settingsFor,
+} from "./draw/settings";
 
-export { encodeShare, type OpenedShare, openShare } from "./share/share";
-export { findToken, isIntactToken, MAX_TOKEN_LENGTH } from "./share/token";
+export { canDraw, rulesetNameOf, withEdition } from "./rulesets";
+export * from "./rulesets/exports";
+export { MAP_KEY } from "./rulesets/extras";
+
+export { foldGrid, type Grid } from "./view/foldGrid";
+export { layOutResult } from "./view/layOutResult";
+export { notesFor } from "./view/notes";
+export type * from "./view/rows";
+
+export { encodeShare } from "./share/encodeShare";
+export { findToken, isIntactToken } from "./share/findToken";
+export { type OpenedShare, openShare } from "./share/openShare";
+export { MAX_TOKEN_LENGTH } from "./share/token";
+
+/** The largest reply to `GET /catalogue` that the app takes. */
+export const MAX_CATALOGUE_BYTES = 10 * 1024 * 1024;

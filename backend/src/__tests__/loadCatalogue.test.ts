@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, test } from "node:test";
-import { pinOf } from "../../scripts/pins";
+import { pinOf, readPins } from "../../scripts/pins";
 import { loadCatalogue } from "../catalogue/loadCatalogue";
 import { BUILT_IN_CATALOGUE } from "../paths";
 
@@ -12,10 +12,13 @@ const text = readFileSync(join(BUILT_IN_CATALOGUE, "scythe.json"), "utf8");
 const folder = mkdtempSync(join(tmpdir(), "catalogue-"));
 after(() => rmSync(folder, { recursive: true }));
 
-function load(content) {
-  writeFileSync(join(folder, "scythe.json"), content);
-  return loadCatalogue(folder)[0].game;
+function loadFiles(files) {
+  for (const name of readdirSync(folder)) rmSync(join(folder, name));
+  for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
+  return loadCatalogue(folder);
 }
+
+const load = (content) => loadFiles({ "scythe.json": content })[0].game;
 
 function edited(edit) {
   const file = JSON.parse(text);
@@ -35,9 +38,34 @@ const FAULTS = {
   "components.0.attrs.copies": ({ components }) => (components[0].attrs = { copies: 1e9 }),
   "components.0.emblem.icon: No icon": ({ components }) => (components[0].emblem.icon = "nope"),
   "components.0.emblem.color": ({ components }) => (components[0].emblem.color = '"><script>'),
-  'recipe.steps.2.type: No "nope" component': ({ recipe }) => (recipe.steps[2].type = "nope"),
-  "recipe.steps.3.when: Unknown expansion": ({ recipe }) =>
-    (recipe.steps[3].when.withAll = ["nope"]),
+  'recipe.steps.3.type: No "nope" component': ({ recipe }) => (recipe.steps[3].type = "nope"),
+  "recipe.steps.4.when: Unknown expansion": ({ recipe }) =>
+    (recipe.steps[4].when.withAll = ["nope"]),
+  "recipe.steps.4.when: Unknown option value": ({ recipe }) =>
+    (recipe.steps[4].when.options = { nope: "on" }),
+  "components.0.expansionID: Unknown field": ({ components }) =>
+    (components[0].expansionID = "wind-gambit"),
+  "components.0.minPlayers: Unknown field": ({ components }) => (components[0].minPlayers = 3),
+  "components.0.attrs.minPlayer: Unknown attribute": ({ components }) =>
+    (components[0].attrs.minPlayer = 3),
+  "expansions.0.neededFromPlayer: Unknown field": ({ expansions }) =>
+    (expansions[0].neededFromPlayer = 3),
+  "views.0.blocks.0.take: Unknown heading": ({ views }) =>
+    (views[0].blocks[0].take[0].key = "nope"),
+  "notes.0: Unknown figure {firts}": ({ notes }) => (notes[0].text = "Seat {firts} starts."),
+  "recipe.firstPlayer.lowest: No step": ({ recipe }) => (recipe.firstPlayer.lowest = "nosuch"),
+  "recipe.playOrder.0.seats: Lists each seat once": ({ recipe }) =>
+    (recipe.playOrder = [{ when: { players: [3] }, seats: [1, 2, 2] }]),
+  "recipe.steps.0.count: Deals more than 80": ({ recipe }) => (recipe.steps[0].count = 12),
+  "components: More than 2000 pieces": ({ components }) =>
+    components.push(
+      ...Array.from({ length: 100 }, (_, index) => ({
+        ...components.at(-1),
+        id: `copy-${index}`,
+        type: "playerMat",
+        attrs: { copies: 20 },
+      }))
+    ),
   "recipe.steps.0.banned: A pair belongs on its last step": ({ recipe }) =>
     (recipe.steps[0].banned = recipe.steps[1].banned),
   'recipe.steps.0: "headings" has no entry': ({ recipe }) => (recipe.steps[0].key = "nope"),
@@ -82,10 +110,45 @@ test("a pin changes with what is drawn, and not with names or order", () => {
   const pin = pinOf(load(text));
   const renamed = edited(({ components }) => (components.reverse()[0].name = "Plan B"));
   assert.deepEqual(pinOf(load(renamed)), pin);
-  assert.notEqual(pinOf(load(edited(({ components }) => components.pop()))).data, pin.data);
+  assert.notEqual(pinOf(load(edited(({ components }) => components.splice(-8, 1)))).data, pin.data);
 });
 
 test("changed artwork gets a new address, so that phones fetch it again", () => {
   const recolored = load(edited(({ components }) => (components[0].emblem.color = "#123456")));
   assert.notEqual(recolored.components[0].imageUrl, load(text).components[0].imageUrl);
+});
+
+test("a coded ruleset's attributes and options are held to its schema", () => {
+  const source = readFileSync(join(BUILT_IN_CATALOGUE, "age-of-innovation.json"), "utf8");
+  for (const [right, wrong, fault] of [
+    ['"latestRound"', '"lastRound"', /components\.\d+\.attrs\.lastRound: Unknown attribute/],
+    ['"discipline": "law"', '"discipline": "Law"', /components\.\d+\.attrs\.discipline: Invalid/],
+    ['"id": "standard"', '"id": "sets"', /options\.0\.values: The ruleset reads/],
+  ]) {
+    assert.throws(
+      () => loadFiles({ "age-of-innovation.json": source.replace(right, wrong) }),
+      fault
+    );
+  }
+});
+
+test("a data file with a slip in its name is refused, not skipped", () => {
+  for (const name of ["tide-pools.JSON", "tide-pools.json.txt"]) {
+    assert.throws(
+      () => loadFiles({ "scythe.json": text, [name]: text }),
+      ({ message }) => message.startsWith(`${name}: (file): Its name must end in .json`)
+    );
+  }
+});
+
+test("a catalogue past the size that the app accepts is refused", () => {
+  const notes = Array(5500).fill({ text: "a".repeat(500), textKo: "가".repeat(500) });
+  assert.throws(() => load(edited((file) => (file.notes = notes))), /the app accepts 10485760/);
+});
+
+test("each game is served under a ruleset name that release 1.0.0 does not know, and is as pinned", () => {
+  for (const { game } of loadCatalogue(BUILT_IN_CATALOGUE)) {
+    assert.match(game.ruleset, /@\d+$/);
+    assert.deepEqual(pinOf(game), readPins()[game.id], "Raise dataVersion, then run `npm run pin`");
+  }
 });

@@ -1,12 +1,4 @@
-import {
-  canDraw,
-  checkSettings,
-  type Fault,
-  faultsOfIssues,
-  type Game,
-  readGame,
-  settingsFor,
-} from "@randomizer/engine";
+import { type Fault, faultsOfIssues, type Game, vetGame, withEdition } from "@randomizer/engine";
 import * as v from "valibot";
 import { type Kit, kitSchema } from "../art/kit";
 import { conflictIn, type Cover, coverSchema, type Emblem, emblemSchema } from "../art/schema";
@@ -31,6 +23,8 @@ interface ArtFields {
   expansions: object[];
   components: { id: string; type: string; emblem?: Emblem }[];
 }
+
+const ART_KEYS = ["cover", "emblems", "symbols", "silhouettes"];
 
 function artSchema(kit: Kit): v.GenericSchema<unknown, ArtFields> {
   const emblem = emblemSchema(kit);
@@ -59,50 +53,25 @@ export function readGameFile(content: unknown): GameFileReading {
     const message = conflictIn(emblem);
     return message ? { field: `components.${index}.emblem`, message } : [];
   });
-  if (conflicts.length > 0) return { ok: false, faults: conflicts };
+  const strays = Object.keys(emblems)
+    .filter((type) => !components.some((piece) => piece.type === type))
+    .map((type) => ({ field: `emblems.${type}`, message: "No component has this type" }));
+  const faults = [...conflicts, ...strays];
+  if (faults.length > 0) return { ok: false, faults };
   const emblemsById = new Map(merged);
   const version = artVersion(cover, emblemsById);
 
-  const reading = readGame({
-    ...parsed.output,
+  const reading = vetGame({
+    ...Object.fromEntries(Object.entries(parsed.output).filter(([key]) => !ART_KEYS.includes(key))),
     coverUrl: `/art/${gameId}.svg?v=${version}`,
     expansions: expansions.map((expansion) => ({ ...expansion, gameId })),
-    components: components.map((piece) => ({
+    components: components.map(({ emblem: _, ...piece }) => ({
       ...piece,
       gameId,
       imageUrl: `/art/${gameId}/${piece.id}.svg?v=${version}`,
     })),
   });
   if (!reading.ok) return reading;
-  const { game } = reading;
-  const faults = [...missingWords(game), ...undrawableCounts(game)];
-  if (faults.length > 0) return { ok: false, faults };
-
+  const game = { ...reading.game, ruleset: withEdition(reading.game) };
   return { ok: true, entry: { game, cover, emblems: emblemsById } };
-}
-
-/** The app has no words of its own for a recipe's steps and types. */
-function missingWords({ recipe, headings, terms }: Game): Fault[] {
-  return (recipe?.steps ?? []).flatMap(({ key, type, bundledBy = type }, index) => {
-    const field = `recipe.steps.${index}`;
-    const faults = [...new Set([type, bundledBy])]
-      .filter((term) => !Object.hasOwn(terms, term))
-      .map((term) => ({ field, message: `"terms" has no entry for "${term}"` }));
-    const hasHeading = headings.some((heading) => heading.key === key);
-    return hasHeading
-      ? faults
-      : [...faults, { field, message: `"headings" has no entry for "${key}"` }];
-  });
-}
-
-function undrawableCounts(game: Game): Fault[] {
-  if (!canDraw(game)) return [{ field: "ruleset", message: `Unknown ruleset "${game.ruleset}"` }];
-  const faults: Fault[] = [];
-  for (let playerCount = game.minPlayers; playerCount <= game.maxPlayers; playerCount++) {
-    for (const problem of checkSettings(game, { ...settingsFor(game), playerCount })) {
-      const message = `Cannot draw for ${playerCount} with every box on: ${JSON.stringify(problem)}`;
-      faults.push({ field: "components", message });
-    }
-  }
-  return faults;
 }

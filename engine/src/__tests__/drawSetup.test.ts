@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { checkSettings, drawSetup, readGame } from "..";
+import { canDraw, checkSettings, drawSetup, readGame } from "..";
 import { Random } from "../draw/random";
-import { entryOf, gameOf, settingsOf } from "./madeUpGame";
+import { entryOf, gameOf, settingsOf } from "./support/madeUpGame";
 
 const range = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const heroesAndMats = (count, banned) =>
@@ -65,9 +65,9 @@ test("every shortage is reported, with steps on one type counted together", () =
   ]);
 });
 
-test("with any bans, a draw succeeds exactly when some legal deal exists", () => {
+test("with any bans, a draw succeeds exactly when some legal deal exists", async () => {
   const pairs = range(4).flatMap((hero) => range(4).map((mat) => [`hero-${hero}`, `mat-${mat}`]));
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.subarray(pairs),
       fc.integer({ min: 1, max: 4 }),
@@ -123,4 +123,15 @@ test("a game with a newer ruleset is listed whatever its shape, and a newer reci
     faults.map(({ field }) => field),
     ["recipe.steps.0.weighted"]
   );
+});
+
+test("the app leaves out a note or view that it cannot follow, and ignores other unknown fields", () => {
+  const notes = [
+    { text: "Newer", when: { moon: "full" } },
+    { text: "Kept", tone: "calm" },
+  ];
+  const views = [{ blocks: [{ shape: "spiral", take: [{ key: "hero" }] }] }];
+  const { game } = readGame(entryOf({ hero: 2 }, [{ type: "hero" }], { notes, views, year: 2027 }));
+  assert.deepEqual([game.notes.map(({ text }) => text), game.views], [["Kept"], []]);
+  assert.equal(canDraw({ ruleset: "recipe@3" }), false);
 });

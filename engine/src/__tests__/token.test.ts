@@ -3,7 +3,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { drawSetup, encodeShare, findToken, openShare } from "..";
 import { checkValueOf } from "../share/token";
-import { gameOf, settingsOf } from "./madeUpGame";
+import { gameOf, settingsOf } from "./support/madeUpGame";
 
 const game = gameOf({ hero: 9 }, [{ type: "hero" }]);
 const { setup } = drawSetup(game, settingsOf(3, ["hero-2"]), 77);
@@ -22,6 +22,11 @@ test("a link is found however it was pasted", () => {
     `<${link}>!`,
     `${link}에서 확인`,
     link.toUpperCase(),
+    link.replaceAll("_", "%5F"),
+    link.replaceAll("_", "\\_"),
+    `${link.slice(0, 40)}\r\n> ${link.slice(40)}\nsee you at 8`,
+    `${link.slice(0, 40)}\u200b${link.slice(40)}`,
+    `${link.slice(0, 40)}%E2%80%8B${link.slice(40)}`,
     `setuprandomizer://s/${token}`,
     `https://example.org/s/other and ${link}`,
   ]) {
@@ -37,7 +42,7 @@ test("each reason for not showing a setup is told apart", () => {
   assert.equal(reasonWith([{ ...game, dataVersion: 2 }]), "olderData");
   assert.equal(reasonWith([game], encodeShare({ ...setup, dataVersion: 2 })), "newerData");
   assert.equal(reasonWith([{ ...game, ruleset: "newer" }]), "updateApp");
-  assert.equal(reasonWith([game], signed("2_anything")), "updateApp");
+  assert.equal(reasonWith([game], signed("3_anything")), "updateApp");
   assert.equal(reasonWith([game], signed("1_anything")), "malformed");
   assert.equal(reasonWith([gameOf({ hero: 20 }, [{ type: "hero" }])]), "drawsDifferently");
   assert.equal(reasonWith([game], "a".repeat(8193)), "tooLong");
@@ -48,12 +53,33 @@ test("a stale link's settings lose unknown ids and have their count clamped", ()
   assert.deepEqual(openShare(token, [newer]).settings, settingsOf(1));
 });
 
-test("arbitrary text is malformed", () => {
-  fc.assert(
+test("arbitrary text is malformed", async () => {
+  await fc.assert(
     fc.property(
       fc.string({ unit: "binary" }),
       (text) => openShare(findToken(text) ?? text, [game]).reason === "malformed"
     ),
     { seed: 1 }
   );
+});
+
+test("an unknown option or value in a link gives a message, never another setup", () => {
+  const values = ["plain", "fancy"].map((id) => ({ id, name: id }));
+  const withOption = gameOf({ hero: 9 }, [{ type: "hero" }], {
+    options: [{ id: "mapSide", name: "Side", values }],
+  });
+  const fancy = drawSetup(withOption, { ...settingsOf(2), options: { mapSide: "fancy" } }, 1).setup;
+  assert.deepEqual(openShare(encodeShare(fancy), [withOption]), { ok: true, setup: fancy });
+  for (const options of [{ mapSide: "odd" }, { constructor: "fancy" }]) {
+    const strange = encodeShare({ ...fancy, settings: { ...fancy.settings, options } });
+    assert.deepEqual(openShare(strange, [withOption]), {
+      ok: false,
+      reason: "drawsDifferently",
+      settings: settingsOf(2),
+    });
+    assert.deepEqual(
+      drawSetup(withOption, { ...settingsOf(2), options }, 1),
+      drawSetup(withOption, settingsOf(2), 1)
+    );
+  }
 });

@@ -1,20 +1,36 @@
+import { range } from "../lists";
+import type { Situation } from "../model/condition";
 import type { Component, Game } from "../model/game";
 import type { RuleName } from "../model/problem";
-import type { Setup, SetupSettings } from "../model/setup";
+import type { Setup } from "../model/setup";
 import type { Pools } from "./pools";
 
-/** What has been dealt so far, by step key. A seat step lists seat 1's pieces first. */
-export type Table = Map<string, readonly Component[]>;
+/** Where one piece goes. */
+export interface Place {
+  key: string;
+  /** 0 for the table. */
+  seat: number;
+  /** Counts through the whole step, seat 1's places first. */
+  index: number;
+}
 
-export interface Rule {
+/** What has been dealt, by step key and then by place. A place may be empty. */
+export type Table = Map<string, (Component | undefined)[]>;
+
+/**
+ * Every rule is of one form: a zone holds at most `most` pieces of a group. That lets the dealer
+ * see which pieces and places are alike, and count the deals that are left.
+ */
+export interface Limit {
   name: RuleName;
-  /** Whether `piece` may fill the place after `hand`. `pool` is what exclusions have left. */
-  allows(
-    piece: Component,
-    hand: readonly Component[],
-    table: Table,
-    pool: readonly Component[]
-  ): boolean;
+  /** The steps that it ties together, in dealing order. */
+  keys: readonly string[];
+  most: number;
+  groupsOf(piece: Component): readonly (string | number | undefined)[];
+  /** By default, all of the steps' places are one zone. */
+  zonesOf?(place: Place): readonly number[];
+  /** Advice is broken, as seldom as can be, where no deal follows it. */
+  isAdvice?: boolean;
 }
 
 export interface Step {
@@ -28,9 +44,12 @@ export interface Step {
   toSeats?: boolean;
   /**
    * "pick" (the default) draws at random and honours exclusions. "shuffle" draws at random from
-   * pieces that are always needed. "place" lays out the pool in its own order.
+   * pieces that are always needed. "place" lays out the pool in its own order, and gives seats
+   * theirs in order of play.
    */
   method?: "pick" | "shuffle" | "place";
+  /** Each seat draws from a pool of its own. */
+  ownSet?: boolean;
   /** Left out when it cannot be dealt, so it never blocks a draw. */
   optional?: boolean;
   /** No two pieces dealt may share this attribute. */
@@ -39,21 +58,32 @@ export interface Step {
   bundledBy?: string;
   /** For pieces whose order means nothing: the numeric attribute to list them by. */
   listedBy?: string;
-  rule?: Rule;
-  /** Followed whenever some deal can follow it. */
-  advice?: Rule["allows"];
-  /** The earlier steps that `rule` or `advice` looks at. */
-  follows?: readonly string[];
-  onlyIf?: (table: Table) => boolean;
+  /** Makes the step follow from the others. Its ruleset sees to it that the pool suffices. */
+  follows?: {
+    isNeeded(place: Place, table: Table): boolean;
+    /** Its pieces differ in this attribute from those of every other step. */
+    apartBy?: string;
+  };
 }
 
 export interface Plan {
   steps: Step[];
-  /** Adds what is not dealt from a pool. Null means that no legal map was found. */
-  finish?: (table: Table, setup: Setup) => Partial<Setup> | null;
+  limits?: Limit[];
+  /** The orders of play that the rules allow, each as likely as the others. */
+  turnOrders?(table: Table): number[][];
+  /** What is drawn but not dealt from a pool. Null means that no legal map was found. */
+  extras?(
+    table: Table,
+    turnOrder: readonly number[],
+    map: { seed: number; keptFrom?: Setup }
+  ): Partial<Setup> | null;
 }
 
-export type Ruleset = (pools: Pools, settings: SetupSettings, game: Game) => Plan;
+export interface PlanInput extends Situation {
+  game: Game;
+  pools: Pools;
+  excludedIds: ReadonlySet<string>;
+}
 
 /** A step that deals `count` pieces of a type to the table, unless `options` says otherwise. */
 export function stepOf(
@@ -69,11 +99,33 @@ export function isExcludable({ method = "pick" }: Step): boolean {
   return method === "pick";
 }
 
-/** One seat's share of what a seat step has dealt. */
-export function handOfSeat(
-  { count }: Step,
-  dealt: readonly Component[],
-  seatIndex: number
-): Component[] {
-  return dealt.slice(seatIndex * count, (seatIndex + 1) * count);
+/** A limit that keeps pieces with one value of `attr` apart. */
+export function distinct(name: RuleName, attr: string, keys: string[]): Limit {
+  return { name, keys, most: 1, groupsOf: ({ attrs }) => [attrs[attr]] };
+}
+
+/** Play that goes round `cycle` from each seat in turn, seat 1 first. */
+export function startingAnywhere(cycle: readonly number[]): number[][] {
+  return range(cycle.length, 1).map((seat) => {
+    const start = cycle.indexOf(seat);
+    return cycle.slice(start).concat(cycle.slice(0, start));
+  });
+}
+
+export function clockwise(playerCount: number): () => number[][] {
+  return () => startingAnywhere(range(playerCount, 1));
+}
+
+/** Whether a piece of `step` may join what the other steps have dealt. */
+export function suitsTable({ key, follows }: Step, { attrs }: Component, table: Table): boolean {
+  const attr = follows?.apartBy;
+  const clashes = (other: string): boolean =>
+    attr !== undefined &&
+    other !== key &&
+    piecesOn(table, other).some((one) => one.attrs[attr] === attrs[attr]);
+  return ![...table.keys()].some(clashes);
+}
+
+export function piecesOn(table: Table, key: string): Component[] {
+  return table.get(key)?.filter((piece) => piece !== undefined) ?? [];
 }

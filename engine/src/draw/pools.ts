@@ -1,9 +1,9 @@
 import { byId } from "../lists";
+import type { Situation } from "../model/condition";
 import type { Component, Game } from "../model/game";
-import type { SetupSettings } from "../model/setup";
 
 /** The pieces of one type that the open boxes offer at this player count, in id order. */
-export type Pools = (type: string) => Component[];
+export type Pools = (type: string) => readonly Component[];
 
 /** One physical piece, with the attributes that decide whether it is in play. */
 interface Piece {
@@ -42,22 +42,25 @@ function shelfOf(components: readonly Component[]): Map<string, Piece[]> {
   return shelf;
 }
 
-export function poolsFor(game: Game, { enabledExpansionIds, playerCount }: SetupSettings): Pools {
-  const openBoxes = new Set<unknown>([null]);
-  for (const { id, requiresExpansionId = id } of game.expansions) {
-    const isOpen = [id, requiresExpansionId].every((box) => enabledExpansionIds.includes(box));
-    if (isOpen) openBoxes.add(id);
-  }
-  const isOpen = (box: unknown): boolean => openBoxes.has(box);
+export function poolsFor(game: Game, { boxIds, playerCount }: Situation): Pools {
+  const isOpen = (box: unknown): boolean => box === null || boxIds.includes(box as string);
   const isInPlay = ({ boxes, minPlayers, maxPlayers }: Piece): boolean =>
     minPlayers <= playerCount && playerCount <= maxPlayers && boxes.some(isOpen);
   const shelf = shelfOf(game.components);
+  const pools = new Map<string, Component[]>();
+
+  function gather(type: string): Component[] {
+    const pieces = (shelf.get(type) ?? []).filter(isInPlay);
+    const replaced = new Set(
+      pieces.filter(({ replaces }) => replaces).map(({ replaces }) => replaces)
+    );
+    const pool = pieces.map(({ component }) => component);
+    return replaced.size === 0 ? pool : pool.filter(({ id }) => !replaced.has(id));
+  }
 
   return (type) => {
-    let pieces = (shelf.get(type) ?? []).filter(isInPlay);
-    for (const { replaces } of pieces) {
-      if (replaces) pieces = pieces.filter(({ component }) => component.id !== replaces);
-    }
-    return pieces.map(({ component }) => component);
+    const pool = pools.get(type) ?? gather(type);
+    pools.set(type, pool);
+    return pool;
   };
 }

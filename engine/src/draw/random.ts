@@ -40,6 +40,11 @@ export class Random {
     }
   }
 
+  /** From 0 up to 1, with 53 random bits. */
+  fraction(): number {
+    return (this.below(0x200000) * UINT32_RANGE + this.below(UINT32_RANGE)) / 0x20000000000000;
+  }
+
   /** Removes one item from `bag` and returns it. */
   takeFrom<T>(bag: T[]): T {
     const index = this.below(bag.length);
@@ -49,8 +54,13 @@ export class Random {
     return taken;
   }
 
-  shuffled<T>(items: readonly T[]): T[] {
+  /** `count` different items, in the order drawn. */
+  sample<T>(items: readonly T[], count: number): T[] {
     const bag = items.slice();
-    return items.map(() => this.takeFrom(bag));
+    return items.slice(0, count).map(() => this.takeFrom(bag));
+  }
+
+  shuffled<T>(items: readonly T[]): T[] {
+    return this.sample(items, items.length);
   }
 }

@@ -1,6 +1,6 @@
-import { idsOf } from "../lists";
-import type { Expansion, Game } from "../model/game";
-import type { Condition } from "../model/recipe";
+import { idsOf, itemAt } from "../lists";
+import { holds, type Situation } from "../model/condition";
+import type { Expansion, Game, Option } from "../model/game";
 import type { Choices, SetupSettings } from "../model/setup";
 
 export const DEFAULT_CHOICES: Choices = {
@@ -17,14 +17,25 @@ export interface PlayerRange {
 }
 
 export function playerRange(game: Game, enabledExpansionIds: readonly string[]): PlayerRange {
+  const inPlay = boxesInPlay(game, enabledExpansionIds);
   let range: PlayerRange = { min: game.minPlayers, max: game.maxPlayers };
   for (const expansion of game.expansions) {
-    const { id, neededFromPlayers = Infinity } = expansion;
-    if (neededFromPlayers <= range.max && !enabledExpansionIds.includes(id)) {
+    const { neededFromPlayers = Infinity } = expansion;
+    if (neededFromPlayers <= range.max && !inPlay.includes(expansion)) {
       range = { min: range.min, max: neededFromPlayers - 1, limitedBy: expansion };
     }
   }
   return range;
+}
+
+/** The boxes that are on, less those that need a box that is not in play. */
+export function boxesInPlay(game: Game, enabledExpansionIds: readonly string[]): Expansion[] {
+  const on = game.expansions.filter(({ id }) => enabledExpansionIds.includes(id));
+  const onIds = idsOf(on);
+  const usable = on.filter(({ id, requiresExpansionId = id }) =>
+    onIds.includes(requiresExpansionId)
+  );
+  return usable.length === on.length ? on : boxesInPlay(game, idsOf(usable));
 }
 
 /** The game's expansions that `ids` does not name, in id order. */
@@ -34,16 +45,75 @@ export function otherExpansionIds(game: Game, ids: readonly string[]): string[] 
     .sort();
 }
 
+export function situationOf(game: Game, settings: SetupSettings): Situation {
+  const options = new Map<string, string>();
+  const boxIds = idsOf(boxesInPlay(game, settings.enabledExpansionIds));
+  const situation = { playerCount: settings.playerCount, boxIds, options };
+  for (const { id, values, when } of game.options) {
+    const chosen =
+      holds(when, situation) && values.find((one) => one.id === settings.options?.[id]);
+    options.set(id, (chosen || itemAt(values, 0)).id);
+  }
+  return situation;
+}
+
+export interface OptionInPlay {
+  option: Option;
+  value: Option["values"][number];
+  isDefault: boolean;
+}
+
+/** The options that apply to these settings, each with its value. */
+export function optionsInPlay(game: Game, settings: SetupSettings): OptionInPlay[] {
+  const situation = situationOf(game, settings);
+  return game.options
+    .filter(({ when }) => holds(when, situation))
+    .map((option) => {
+      const index = option.values.findIndex(({ id }) => id === situation.options.get(option.id));
+      return { option, value: itemAt(option.values, index), isDefault: index === 0 };
+    });
+}
+
+/** Only the options that apply and are not at their default. */
+export function optionsInEffect(
+  game: Game,
+  settings: SetupSettings
+): Pick<SetupSettings, "options"> {
+  const options = (settings.options ? optionsInPlay(game, settings) : [])
+    .filter(({ isDefault }) => !isDefault)
+    .map(({ option, value }) => [option.id, value.id]);
+  return options.length > 0 ? { options: Object.fromEntries(options.sort()) } : {};
+}
+
+/** An exclusion follows a piece to the revised piece that replaces it. */
+export function withRevisions(game: Game, excludedIds: readonly string[]): Set<string> {
+  const ids = new Set(excludedIds);
+  for (let size = 0; size < ids.size;) {
+    size = ids.size;
+    for (const { id, attrs } of game.components) if (ids.has(attrs.replaces as string)) ids.add(id);
+  }
+  return ids;
+}
+
 /** Turns a host's choices into settings that suit the game as it is now. */
 export function settingsFor(game: Game, choices: Choices = DEFAULT_CHOICES): SetupSettings {
-  const enabledExpansionIds = otherExpansionIds(game, choices.disabledExpansionIds);
+  const { disabledExpansionIds, knownExpansionIds, options } = choices;
+  const on = otherExpansionIds(game, disabledExpansionIds);
+  // A host who has switched any box off lacks some, and so most likely lacks a new one.
+  const enabledExpansionIds =
+    knownExpansionIds && on.length < game.expansions.length
+      ? on.filter((id) => knownExpansionIds.includes(id))
+      : on;
   const { min, max } = playerRange(game, enabledExpansionIds);
   const known = new Set(idsOf(game.components));
   return {
     gameId: game.id,
     playerCount: Math.min(max, Math.max(min, choices.playerCount)),
     enabledExpansionIds,
-    excludedComponentIds: choices.excludedComponentIds.filter((id) => known.has(id)),
+    excludedComponentIds: [...withRevisions(game, choices.excludedComponentIds)].filter((id) =>
+      known.has(id)
+    ),
+    ...(options && { options }),
   };
 }
 
@@ -51,17 +121,8 @@ export function choicesFor(game: Game, settings: SetupSettings): Choices {
   return {
     playerCount: settings.playerCount,
     disabledExpansionIds: otherExpansionIds(game, settings.enabledExpansionIds),
+    knownExpansionIds: idsOf(game.expansions),
     excludedComponentIds: settings.excludedComponentIds,
+    options: settings.options,
   };
-}
-
-export function meetsCondition(settings: SetupSettings, condition: Condition = {}): boolean {
-  const { players, withAny, withAll = [], without = [] } = condition;
-  const isOn = (id: string): boolean => settings.enabledExpansionIds.includes(id);
-  return (
-    (players?.includes(settings.playerCount) ?? true) &&
-    (withAny?.some(isOn) ?? true) &&
-    withAll.every(isOn) &&
-    !without.some(isOn)
-  );
 }

@@ -1,78 +1,75 @@
+import { groupedBy, itemAt } from "../lists";
 import type { Component } from "../model/game";
-import { isExcludable, type Step, type Table } from "./plan";
+import { distinct, isExcludable, type Limit, type Place, type Step } from "./plan";
 
 /** A step, made concrete for one player count and one set of exclusions. */
 export interface Task {
   step: Step;
+  /** Names the random stream. */
+  stream: string;
+  places: readonly Place[];
   /** The step's pool, less exclusions. */
   pieces: readonly Component[];
   /** What the dealer chooses among: the pieces, or the first piece of each bundle. */
   candidates: readonly Component[];
-  /** How many places to fill, over all seats. */
-  size: number;
-  advice: Step["advice"];
 }
 
 /** Tasks that limit each other, in dealing order. Separate chains are independent. */
-export type Chain = readonly Task[];
+export interface Chain {
+  tasks: readonly Task[];
+  limits: readonly Limit[];
+}
 
-export function taskFor(step: Step, playerCount: number, excluded: ReadonlySet<string>): Task {
+export function tasksFor(step: Step, playerCount: number, excluded: ReadonlySet<string>): Task[] {
+  const { key, count, toSeats, bundledBy } = step;
   const pieces =
     excluded.size > 0 && isExcludable(step)
       ? step.pool.filter(({ id }) => !excluded.has(id))
       : step.pool;
-  return {
+  const candidates = bundledBy ? firstOfEachGroup(pieces, bundledBy) : pieces;
+  const places: Place[] = [];
+  for (let index = 0; index < (toSeats ? count * playerCount : count); index++) {
+    places.push({ key, seat: toSeats ? 1 + Math.floor(index / count) : 0, index });
+  }
+  if (!step.ownSet) return [{ step, stream: key, places, pieces, candidates }];
+  return groupedBy(places, ({ seat }) => seat).map((own, index) => ({
     step,
+    stream: `${key} ${index + 1}`,
+    places: own,
     pieces,
-    candidates: step.bundledBy ? firstOfEachGroup(pieces, step.bundledBy) : pieces,
-    size: step.toSeats ? step.count * playerCount : step.count,
-    advice: step.advice,
-  };
+    candidates,
+  }));
 }
 
 export function firstOfEachGroup(pieces: readonly Component[], attr: string): Component[] {
-  const seen = new Set<unknown>();
-  return pieces.filter(({ attrs }) => !seen.has(attrs[attr]) && seen.add(attrs[attr]));
+  return groupedBy(pieces, ({ attrs }) => attrs[attr]).map((group) => itemAt(group, 0));
 }
 
 export function sharePieces(a: Step, b: Step): boolean {
   return a.type === b.type && isExcludable(a) && isExcludable(b);
 }
 
-export function chainsOf(tasks: readonly Task[]): Chain[] {
-  let chains: Chain[] = [];
+export function chainsOf(tasks: readonly Task[], planLimits: readonly Limit[] = []): Chain[] {
+  const limits = planLimits.slice();
+  for (const { step } of tasks) {
+    if (step.distinctBy) limits.push(distinct("other", step.distinctBy, [step.key]));
+  }
+  const areTied = (a: Step, b: Step): boolean =>
+    sharePieces(a, b) ||
+    planLimits.some(({ keys }) => keys.includes(a.key) && keys.includes(b.key));
+
+  let groups: Task[][] = [];
   for (const task of tasks) {
-    const limitsTask = ({ step }: Task): boolean =>
-      sharePieces(step, task.step) || (task.step.follows?.includes(step.key) ?? false);
-    const linked = chains.filter((chain) => chain.some(limitsTask));
-    if (linked.length > 0) chains = chains.filter((chain) => !linked.includes(chain));
-    chains.push(linked.length > 0 ? [...linked.flat(), task] : [task]);
+    const tied = groups.filter((group) => group.some(({ step }) => areTied(step, task.step)));
+    if (tied.length === 0) groups.push([task]);
+    else {
+      const members = new Set([task, ...tied.flat()]);
+      groups = groups.filter((group) => !tied.includes(group));
+      groups.push(tasks.filter((other) => members.has(other)));
+    }
   }
-  return chains;
-}
-
-/** The candidates that no other task of the chain has taken. */
-export function freeCandidates(task: Task, chain: Chain, table: Table): Component[] {
-  let free = task.candidates.slice();
-  for (const other of chain) {
-    const taken = other !== task && table.get(other.step.key);
-    if (taken) free = free.filter((piece) => !taken.includes(piece));
-  }
-  return free;
-}
-
-export function fits(
-  task: Task,
-  piece: Component,
-  hand: readonly Component[],
-  table: Table
-): boolean {
-  const { distinctBy, rule } = task.step;
-  if (distinctBy && hand.some(({ attrs }) => attrs[distinctBy] === piece.attrs[distinctBy])) {
-    return false;
-  }
-  return (
-    (rule?.allows(piece, hand, table, task.pieces) ?? true) &&
-    (task.advice?.(piece, hand, table, task.pieces) ?? true)
-  );
+  return groups.map((group) => ({
+    tasks: group,
+    limits: limits.filter(({ keys }) => group.some(({ step }) => keys.includes(step.key))),
+  }));
 }

@@ -1,17 +1,21 @@
 import * as v from "valibot";
+import { conditionSchema } from "./condition";
 import {
   attrsSchema,
   dataVersionSchema,
   idSchema,
   idsSchema,
   keySchema,
+  labelSchema,
   optionalTextSchema,
   playerCountSchema,
   textSchema,
 } from "./primitives";
-import { conditionSchema, recipeSchema } from "./recipe";
+import { recipeSchema } from "./recipe";
+import { viewSchema } from "./view";
 
-const labelSchema = v.object({ name: textSchema, nameKo: optionalTextSchema });
+/** Copies count too. */
+export const MAX_PIECES = 2000;
 
 const expansionSchema = v.object({
   id: idSchema,
@@ -36,6 +40,30 @@ const componentSchema = v.object({
   attrs: v.optional(attrsSchema, () => ({})),
 });
 
+/** A choice of procedure. Its first value is the default. */
+const optionSchema = v.object({
+  id: keySchema,
+  ...labelSchema.entries,
+  values: v.pipe(
+    v.array(v.object({ id: idSchema, ...labelSchema.entries })),
+    v.minLength(2),
+    v.maxLength(6)
+  ),
+  when: v.optional(v.omit(conditionSchema, ["options"])),
+});
+
+const termSchema = v.object({
+  ...labelSchema.entries,
+  /** These pieces have no printed names, so their `name` only describes them. */
+  unnamed: v.optional(v.boolean()),
+});
+
+/** What goes with each place in the order of play, such as a team or a starting space. */
+const turnLabelsSchema = v.object({
+  when: v.optional(conditionSchema),
+  labels: v.array(labelSchema),
+});
+
 /** The heading of what one step dealt, and the name of each place that it fills. */
 const headingSchema = v.object({
   key: keySchema,
@@ -53,6 +81,8 @@ const noteSchema = v.object({
       ...conditionSchema.entries,
       drawnAny: v.optional(idsSchema),
       drawnAll: v.optional(idsSchema),
+      /** The keys in which `drawnAny` and `drawnAll` look. By default, all. */
+      drawnIn: v.optional(v.array(keySchema)),
       inOneSeat: v.optional(idsSchema),
     })
   ),
@@ -75,16 +105,19 @@ export const listingSchema = v.object({
 export const gameSchema = v.object({
   ...listingSchema.entries,
   expansions: v.pipe(v.array(expansionSchema), v.maxLength(100)),
-  components: v.pipe(v.array(componentSchema), v.maxLength(2000)),
+  components: v.pipe(v.array(componentSchema), v.maxLength(MAX_PIECES)),
   /** Plural names of component types, and of groups such as Gaia Project's boards. */
-  terms: v.optional(v.record(keySchema, labelSchema), () => ({})),
+  terms: v.optional(v.record(keySchema, termSchema), () => ({})),
   /** In the order that the table is set up. */
   headings: v.optional(v.array(headingSchema), () => []),
   notes: v.optional(v.array(noteSchema), () => []),
+  options: v.optional(v.pipe(v.array(optionSchema), v.maxLength(10)), () => []),
+  views: v.optional(v.array(viewSchema), () => []),
+  turnLabels: v.optional(v.array(turnLabelsSchema), () => []),
   recipe: v.optional(recipeSchema),
 });
 
-export type Label = v.InferOutput<typeof labelSchema>;
+export type Option = v.InferOutput<typeof optionSchema>;
 export type Expansion = v.InferOutput<typeof expansionSchema>;
 export type Component = v.InferOutput<typeof componentSchema>;
 export type Note = v.InferOutput<typeof noteSchema>;

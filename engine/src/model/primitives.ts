@@ -34,3 +34,9 @@ export const attrsSchema = v.record(keySchema, v.union([v.string(), v.number()])
 export function isSeed(value: number): boolean {
   return Number.isInteger(value) && value >= 0 && value <= MAX_SEED;
 }
+
+export const labelSchema = v.object({ name: textSchema, nameKo: optionalTextSchema });
+export type Label = v.InferOutput<typeof labelSchema>;
+
+/** An attribute that is 1 where it holds, and otherwise absent. */
+export const flagSchema = v.optional(v.literal(1));

@@ -1,6 +1,7 @@
-export type RuleName = "automaBoard" | "bannedPair" | "finalTile" | "scoringOrder" | "other";
+export type RuleName =
+  "automaBoard" | "bannedPair" | "finalTile" | "island" | "scoringOrder" | "other";
 
-/** Why nothing can be drawn. Problems are data; the app words them. */
+/** Why nothing can be drawn, or redrawn. Problems are data; the app words them. */
 export type Problem =
   | { kind: "notEnough"; type: string; need: number; have: number }
   /** The type has enough pieces, but too few of them suit the step `key`. */
@@ -8,5 +9,11 @@ export type Problem =
   /** The pieces left span too few boards, pairs or the like. */
   | { kind: "notEnoughGroups"; type: string; group: string; need: number; have: number }
   | { kind: "noLegalDeal"; type: string; rule: RuleName }
+  /** The search gave up, so a legal deal may or may not exist. */
+  | { kind: "tooTangled"; type: string }
+  /** A redraw found every other piece in play or excluded, or else ruled out by those that stay. */
+  | { kind: "noOtherLeft" | "noOtherFits"; type: string }
   | { kind: "playerCount"; min: number; max: number }
-  | { kind: "badSeed" | "noMap" | "unknownRuleset" | "wrongGame" };
+  | { kind: "tooManyRedraws"; max: number }
+  | { kind: "badSeed" | "noMap" | "unknownRuleset" | "wrongGame" }
+  | { kind: "badTarget" | "notRandom" | "otherData" };

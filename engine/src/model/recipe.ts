@@ -1,24 +1,10 @@
 import * as v from "valibot";
-import {
-  attrsSchema,
-  idSchema,
-  idsSchema,
-  keySchema,
-  playerCountSchema,
-  wholeNumber,
-} from "./primitives";
+import { conditionSchema } from "./condition";
+import { attrsSchema, idSchema, keySchema, playerCountSchema, wholeNumber } from "./primitives";
 
 // Strict objects throughout: a field that this engine would ignore could make its deal illegal.
 
-/** A test of the settings. Every part that is given must hold. */
-export const conditionSchema = v.strictObject({
-  players: v.optional(v.array(playerCountSchema)),
-  withAny: v.optional(idsSchema),
-  withAll: v.optional(idsSchema),
-  without: v.optional(idsSchema),
-});
-
-const idPairsSchema = v.array(v.strictTuple([idSchema, idSchema]));
+const idPairsSchema = v.pipe(v.array(v.strictTuple([idSchema, idSchema])), v.maxLength(200));
 
 const recipeStepSchema = v.strictObject({
   /** Of the steps that share a key, the first whose condition holds is dealt. */
@@ -34,17 +20,29 @@ const recipeStepSchema = v.strictObject({
   bundledBy: v.optional(keySchema),
   banned: v.optional(idPairsSchema),
   avoided: v.optional(idPairsSchema),
+  /** Every seat has a set of these pieces to itself. */
+  ownSet: v.optional(v.boolean()),
+  /** Dealt only to a seat whose other pieces lack this attribute, with a value that no seat has. */
+  supplies: v.optional(keySchema),
 });
+
+/** How play goes round: by an attribute of the seats' pieces, or through the seats as listed. */
+const playOrderSchema = v.union([
+  v.strictObject({ when: v.optional(conditionSchema), by: keySchema }),
+  v.strictObject({ when: v.optional(conditionSchema), seats: v.array(playerCountSchema) }),
+]);
 
 export const recipeSchema = v.strictObject({
   steps: v.pipe(v.array(recipeStepSchema), v.nonEmpty(), v.maxLength(50)),
   firstPlayer: v.optional(v.union([v.literal("random"), v.strictObject({ lowest: keySchema })])),
+  /** The first that suits the settings counts. With none, play goes clockwise. */
+  playOrder: v.optional(v.array(playOrderSchema)),
 });
 
-export type Condition = v.InferOutput<typeof conditionSchema>;
 export type RecipeStep = v.InferOutput<typeof recipeStepSchema>;
 export type Recipe = v.InferOutput<typeof recipeSchema>;
 
-export function matchesWhere({ where = {} }: RecipeStep, attrs: Record<string, unknown>): boolean {
-  return Object.entries(where).every(([attr, value]) => attrs[attr] === value);
+export function matchesWhere({ where }: RecipeStep, attrs: Record<string, unknown>): boolean {
+  for (const attr in where) if (attrs[attr] !== where[attr]) return false;
+  return true;
 }

@@ -1,4 +1,6 @@
 import * as v from "valibot";
+import { extrasEntries } from "../rulesets/extras";
+import { optionValuesSchema } from "./condition";
 import {
   dataVersionSchema,
   idSchema,
@@ -15,13 +17,18 @@ const settingsSchema = v.object({
   playerCount: playerCountSchema,
   enabledExpansionIds: idsSchema,
   excludedComponentIds: idsSchema,
+  /** An option that is not named has its default. */
+  options: v.optional(optionValuesSchema),
 });
 
-/** Settings as a host keeps them. Naming the boxes that are off lets a new box start on. */
+/** Settings as a host keeps them, which must outlast changes to the catalogue. */
 export const choicesSchema = v.object({
   playerCount: playerCountSchema,
   disabledExpansionIds: idsSchema,
+  /** The boxes that there were when the host last chose among them. */
+  knownExpansionIds: v.optional(idsSchema),
   excludedComponentIds: idsSchema,
+  options: v.fallback(v.optional(optionValuesSchema), undefined),
 });
 
 const sectionSchema = v.object({ key: keySchema, type: keySchema, componentIds: idsSchema });
@@ -33,27 +40,19 @@ const seatSchema = v.object({
   hands: v.array(sectionSchema),
 });
 
-const sectorRotationSchema = wholeNumber(0, 5);
-
-const placementSchema = v.object({
-  sectorId: idSchema,
-  position: wholeNumber(0, 9),
-  rotation: sectorRotationSchema,
+const targetSchema = v.object({
+  key: keySchema,
+  seat: v.optional(playerCountSchema),
+  index: v.optional(wholeNumber(0, 2000)),
 });
 
-const deepSpacePlacementSchema = v.object({
-  tileId: idSchema,
-  side: v.picklist(["solid", "outlined"]),
-  /** In steps of 120° clockwise. */
-  rotation: wholeNumber(0, 2),
-});
-
-const lostFleetSchema = v.object({
-  /** By hole: a spaceship's id, "asteroid", "protoplanet" or "empty". */
-  interspaces: idsSchema,
-  /** By slot, clockwise around the board. */
-  deepSpace: v.array(deepSpacePlacementSchema),
-  threeStepColors: v.array(v.object({ seat: playerCountSchema, componentIds: idsSchema })),
+const redrawSchema = v.object({
+  ...targetSchema.entries,
+  /** Stands for the key in a link. */
+  keyNumber: wholeNumber(0, 2000),
+  /** What the host had excluded since the draw or redraw before. */
+  excludedIds: idsSchema,
+  thrownBackIds: idsSchema,
 });
 
 const setupSchema = v.object({
@@ -65,12 +64,13 @@ const setupSchema = v.object({
   disabledExpansionIds: idsSchema,
   sections: v.array(sectionSchema),
   seats: v.array(seatSchema),
-  /** Absent where the rules or the seat order say who starts. */
+  /** Seat numbers in order of play. Absent in solo, and in a game without turns. */
+  turnOrder: v.optional(v.array(playerCountSchema)),
+  /** Absent only in format 1. */
+  redraws: v.optional(v.array(redrawSchema)),
+  /** Present only in format 1, which had no `turnOrder`. */
   startingSeat: v.optional(playerCountSchema),
-  mapLayout: v.nullable(v.array(placementSchema)),
-  /** By position: the rotations before anyone turned a sector. */
-  drawnRotations: v.optional(v.array(sectorRotationSchema)),
-  lostFleet: v.optional(lostFleetSchema),
+  ...extrasEntries,
 });
 
 export const resultSchema = v.object({
@@ -83,8 +83,28 @@ export type SetupSettings = v.InferOutput<typeof settingsSchema>;
 export type Choices = v.InferOutput<typeof choicesSchema>;
 export type Section = v.InferOutput<typeof sectionSchema>;
 export type Seat = v.InferOutput<typeof seatSchema>;
-export type Placement = v.InferOutput<typeof placementSchema>;
-export type DeepSpacePlacement = v.InferOutput<typeof deepSpacePlacementSchema>;
-export type LostFleet = v.InferOutput<typeof lostFleetSchema>;
+export type Target = v.InferOutput<typeof targetSchema>;
+export type Redraw = v.InferOutput<typeof redrawSchema>;
 export type Setup = v.InferOutput<typeof setupSchema>;
 export type SetupResult = v.InferOutput<typeof resultSchema>;
+
+/** The target keys that name no step. */
+export const ALL_HANDS = "seats";
+export const TURN_ORDER = "turnOrder";
+
+/** A list of pieces, with the seat that holds it. */
+export interface Hand extends Section {
+  seat?: number;
+}
+
+export function handsOf({ sections, seats }: Pick<Setup, "sections" | "seats">): Hand[] {
+  return [
+    ...sections,
+    ...seats.flatMap(({ seat, hands }) => hands.map((hand) => ({ ...hand, seat }))),
+  ];
+}
+
+/** What a setup keeps out: the exclusions of its draw, and those that its redraws added. */
+export function exclusionsOf({ settings, redraws = [] }: Setup): string[] {
+  return [...settings.excludedComponentIds, ...redraws.flatMap(({ excludedIds }) => excludedIds)];
+}

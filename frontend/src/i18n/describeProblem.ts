@@ -12,8 +12,6 @@ export function describeProblem(
 
   const values = { ...problem, type: words.term(game, problem.type) };
   switch (problem.kind) {
-    case "notEnough":
-      return t("problem.notEnough", values);
     case "notEnoughFor": {
       const heading = game.headings.find(({ key }) => key === problem.key);
       return t("problem.notEnoughFor", {
@@ -25,5 +23,7 @@ export function describeProblem(
       return t("problem.notEnoughGroups", { ...values, group: words.term(game, problem.group) });
     case "noLegalDeal":
       return t(`problem.rule.${problem.rule}`, values);
+    default:
+      return t(`problem.${problem.kind}`, values);
   }
 }

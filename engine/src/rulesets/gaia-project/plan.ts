@@ -1,18 +1,12 @@
-import { type Plan, type Rule, type Step, stepOf } from "../../draw/plan";
-import type { Pools } from "../../draw/pools";
-import type { SetupSettings } from "../../model/setup";
+import { clockwise, distinct, type Plan, type PlanInput, type Step, stepOf } from "../../draw/plan";
 import { finishLostFleet, lostFleetSteps } from "./lostFleet";
-import { boardFor, usesLostFleet } from "./map/board";
+import { boardFor, LOST_FLEET } from "./map/board";
 import { drawSectors } from "./map/drawSectors";
 
-const automaBoard: Rule = {
-  name: "automaBoard",
-  allows: ({ attrs }, _hand, table) => attrs.board !== table.get("faction")?.[0]?.attrs.board,
-};
-
-export function planGaiaProject(pools: Pools, settings: SetupSettings): Plan {
-  const { playerCount } = settings;
-  const hasLostFleet = usesLostFleet(settings);
+export function planGaiaProject(input: PlanInput): Plan {
+  const { pools, playerCount, boxIds, options } = input;
+  const hasLostFleet = boxIds.includes(LOST_FLEET);
+  const factions = factionSteps(input);
   const steps = [
     stepOf(pools, "standardTech", 9, { method: "shuffle" }),
     stepOf(pools, "advancedTech", hasLostFleet ? 7 : 6),
@@ -21,30 +15,40 @@ export function planGaiaProject(pools: Pools, settings: SetupSettings): Plan {
     stepOf(pools, "finalScoring", 2),
     // The Automa counts as a second player.
     stepOf(pools, "roundBooster", Math.max(playerCount, 2) + 3),
-    stepOf(pools, "faction", 1, { toSeats: true, distinctBy: "board" }),
+    ...factions,
+    ...(hasLostFleet ? lostFleetSteps(input) : []),
   ];
-  if (playerCount === 1) steps.push(automaStep(pools));
-  if (hasLostFleet) steps.push(...lostFleetSteps(pools, playerCount));
+  const factionKeys = factions.map(({ key }) => key);
+  const board = boardFor(playerCount, hasLostFleet, options.get("center"), options.get("apart"));
 
   return {
     steps,
-    finish: (table, { seed }) => {
-      const board = boardFor(settings);
-      const mapLayout = drawSectors(board, seed);
+    limits: factions.length > 1 ? [distinct("automaBoard", "board", factionKeys)] : [],
+    turnOrders: clockwise(playerCount),
+    extras: (table, turnOrder, { seed, keptFrom }) => {
+      const mapLayout = keptFrom?.mapLayout ?? drawSectors(board, seed);
       if (!mapLayout) return null;
-      const map = { mapLayout, drawnRotations: mapLayout.map(({ rotation }) => rotation) };
+      const drawnRotations = keptFrom?.drawnRotations ?? mapLayout.map(({ rotation }) => rotation);
+      const map = { mapLayout, drawnRotations };
       if (!hasLostFleet) return map;
-      return { ...map, lostFleet: finishLostFleet(board.layout, table, playerCount, seed) };
+      return { ...map, lostFleet: finishLostFleet(board.layout, table, turnOrder, seed) };
     },
   };
 }
 
-function automaStep(pools: Pools): Step {
-  const pool = pools("faction").filter(({ attrs }) => attrs.automa);
-  return stepOf(pools, "faction", 1, {
-    key: "automa",
-    pool,
-    rule: automaBoard,
-    follows: ["faction"],
-  });
+function factionSteps({ pools, playerCount, options }: PlanInput): Step[] {
+  const procedure = options.get("factions") ?? "dealt";
+  const steps: Step[] = [];
+  if (procedure === "dealt") {
+    steps.push(stepOf(pools, "faction", 1, { toSeats: true, distinctBy: "board" }));
+  } else if (procedure === "pool") {
+    steps.push(
+      stepOf(pools, "faction", playerCount + 1, { key: "factionPool", distinctBy: "board" })
+    );
+  }
+  if (playerCount === 1) {
+    const pool = pools("faction").filter(({ attrs }) => attrs.automa);
+    steps.push(stepOf(pools, "faction", 1, { key: "automa", pool }));
+  }
+  return steps;
 }

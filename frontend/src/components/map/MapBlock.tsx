@@ -86,7 +86,10 @@ export function MapBlock({ game, setup, editing }: Props): ReactNode {
         )}
         <SideLegend outlinedNumbers={outlined.sort().join(", ")} />
         <AfterFirstFrame>
-          <MarkerLegend shipIds={map.ships.map(({ id }) => id).join(" ")} nameOf={nameOf} />
+          <MarkerLegend
+            shipIds={map.interspaces.flatMap(({ shipId }) => shipId ?? []).join(" ")}
+            nameOf={nameOf}
+          />
         </AfterFirstFrame>
       </Card>
     </>

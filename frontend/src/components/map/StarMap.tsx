@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function StarMap({ map, frame, clashes, onTurn }: Props): ReactNode {
-  const { sectors, deepSpace, interspaces, ships } = map;
+  const { sectors, deepSpace, interspaces } = map;
   const planets = [...sectors, ...deepSpace, ...interspaces].flatMap((tile) => tile.planets);
   const paths = (tiles: MapTile[], part: "cells" | "outline"): string =>
     tiles.map(({ hexes }) => pathsOf(hexes)[part]).join("");
@@ -77,9 +77,10 @@ export function StarMap({ map, frame, clashes, onTurn }: Props): ReactNode {
             isOutlined={isOutlined}
           />
         ))}
-        {ships.map(({ id, hex }) => (
-          <ShipMark key={id} {...centerOf(hex)} shipId={id} />
-        ))}
+        {interspaces.map(
+          ({ shipId, hex }) =>
+            shipId && <ShipMark key={shipId} {...centerOf(hex)} shipId={shipId} />
+        )}
         {clashes
           .flatMap(({ hexes }) => hexes)
           .map((hex, index) => (

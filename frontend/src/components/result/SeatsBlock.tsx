@@ -25,7 +25,7 @@ export function SeatsBlock({ reader }: { reader: ResultReader }): ReactNode {
 function SeatPanel({ reader, seat, hands }: Seat & { reader: ResultReader }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { startingSeat, lostFleet } = reader.setup;
+  const { turnOrder, startingSeat = turnOrder?.[0], lostFleet } = reader.setup;
   const costlyColors = lostFleet?.threeStepColors.find((colors) => colors.seat === seat);
   const label = (text: string): ReactNode => (
     <AppText variant="tag" tone="quiet">

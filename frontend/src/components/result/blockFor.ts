@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import { ResearchBoard, RoundTrack, ScoringExtension, Spaceships } from "./gaiaBlocks";
+import { ResearchBoard, RoundTrack, ScoringExtension } from "./gaiaBlocks";
 import { InnovationBoard, ScoringTiles, SoloTerrains } from "./innovationBlocks";
 import type { BlockProps, ResultReader } from "./resultReader";
 import { SeatsBlock } from "./SeatsBlock";
@@ -14,9 +14,6 @@ const SHAPED_BLOCKS: Record<string, BlockView> = {
   "gaia-project/advancedTech": null,
   "gaia-project/roundScoring": RoundTrack,
   "gaia-project/scoringExtension": ScoringExtension,
-  "gaia-project/shipFederation": Spaceships,
-  "gaia-project/shipTech": null,
-  "gaia-project/artifact": null,
   "age-of-innovation/roundScoring": ScoringTiles,
   "age-of-innovation/innovation": InnovationBoard,
   "age-of-innovation/competency": null,

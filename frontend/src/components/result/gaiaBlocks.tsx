@@ -1,10 +1,7 @@
-import { shipCargoOf } from "@randomizer/engine";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { AppText } from "../shared/AppText";
-import { Artwork } from "../shared/Artwork";
 import { Block, HeadedBlock } from "./Block";
 import { GridRow } from "./GridRow";
 import { NumberedKey, NumberedRows } from "./NumberedPieces";
@@ -71,34 +68,6 @@ export function ScoringExtension(props: BlockProps): ReactNode {
     <SectionBlock {...props}>
       {tech && <PieceRow piece={tech} place={t("gaia.extensionTech")} />}
     </SectionBlock>
-  );
-}
-
-export function Spaceships({ reader }: BlockProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Block id="ships" title={t("gaia.ships")}>
-      {shipCargoOf(reader.setup).map(({ shipId, cargo }) => (
-        <Fragment key={shipId}>
-          <View style={styles.ship}>
-            <Artwork path={reader.piece(shipId).imageUrl} size="small" />
-            <AppText variant="heading" level={4}>
-              {reader.piece(shipId).name}
-            </AppText>
-          </View>
-          {cargo.map(({ key, componentIds }) =>
-            componentIds.map((id, index) => (
-              <PieceRow
-                key={`${key} ${index}`}
-                piece={reader.piece(id)}
-                place={reader.titleOf(key)}
-              />
-            ))
-          )}
-        </Fragment>
-      ))}
-    </Block>
   );
 }
 

@@ -40,9 +40,9 @@ test.each([
   }
 });
 
-test("a blank search lists every game, and no text makes it throw", () => {
+test("a blank search lists every game, and no text makes it throw", async () => {
   expect(searchGames(games, "  ")).toEqual(games);
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.string({ unit: "binary" }),
       (query) => searchGames(games, query).length <= games.length

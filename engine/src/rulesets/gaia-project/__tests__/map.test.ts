@@ -47,13 +47,13 @@ for (const { playerCount, mapLayout, planets, illegalSingleTurns } of known.firs
 test("the Lost Fleet example has its known deep space planets and asteroids", () => {
   const { mapLayout, deepSpacePlanets, asteroidCount, ...tiles } = known.lostFleet;
   const setup = setupOf(2, mapLayout, tiles);
-  const { deepSpace, interspaces, ships } = describeMap(setup);
+  const { deepSpace, interspaces } = describeMap(setup);
   assert.deepEqual(planetsOf(deepSpace), deepSpacePlanets.map(String).sort());
   const asteroids = planetsOf([...deepSpace, ...interspaces]).filter((planet) =>
     /asteroid/.test(planet)
   );
   assert.equal(asteroids.length, asteroidCount);
-  assert.deepEqual(ships.find(({ id }) => id === "tf-mars").hex, [2, -3]);
+  assert.deepEqual(interspaces.find(({ shipId }) => shipId === "tf-mars").hex, [2, -3]);
   assert.deepEqual(findClashes(setup), []);
 });
 

@@ -1,10 +1,11 @@
 import { itemAt } from "../../../lists";
-import type { Placement, SetupSettings } from "../../../model/setup";
+import type { Setup } from "../../../model/setup";
+import type { Placement } from "../extrasSchema";
 import { distanceFromOrigin, type Hex, NEIGHBORS, SECTOR_HEXES, shifted, turned } from "./hex";
 import { type Layout, layoutFor } from "./layouts";
 import { HOME_PLANET_TYPES, type PlanetType, SECTOR_FACES, type SectorFace } from "./tiles";
 
-/** Two touching home planets of one type. */
+/** Two touching planets of a type that must stay apart. */
 export interface Clash {
   planetType: PlanetType;
   hexes: [Hex, Hex];
@@ -18,7 +19,7 @@ interface Cell {
   hex: Hex;
 }
 
-/** A sector's home planets, by index in `SECTOR_HEXES`. */
+/** A sector's planets that must stay apart, by index in `SECTOR_HEXES`. */
 type Homes = readonly (PlanetType | undefined)[];
 
 /** A layout with its geometry worked out, so that checking a map is only look-ups. */
@@ -30,9 +31,14 @@ export interface Board {
   homes: ReadonlyMap<string, readonly Homes[]>;
 }
 
+export const LOST_FLEET = "lost-fleet";
 export const ROTATIONS = 6;
 
-export function buildBoard(layout: Layout, faces: ReadonlyMap<string, SectorFace>): Board {
+export function buildBoard(
+  layout: Layout,
+  faces: ReadonlyMap<string, SectorFace>,
+  keptApart: readonly PlanetType[] = HOME_PLANET_TYPES
+): Board {
   const rim = layout.centers.flatMap((center, position) =>
     SECTOR_HEXES.flatMap((hex, index) =>
       distanceFromOrigin(hex) === 2 ? [{ position, index, hex: shifted(center, hex) }] : []
@@ -47,7 +53,7 @@ export function buildBoard(layout: Layout, faces: ReadonlyMap<string, SectorFace
   );
   const homes = new Map<string, Homes[]>();
   layout.sectorIds.forEach((id) => {
-    const face = faces.get(id) ?? [];
+    const face = (faces.get(id) ?? []).filter(([, , type]) => keptApart.includes(type));
     homes.set(
       id,
       Array.from({ length: ROTATIONS }, (_, rotation) => homesOf(face, rotation))
@@ -61,21 +67,40 @@ function homesOf(face: SectorFace, rotation: number): Homes {
   for (const [q, r, type] of face) {
     const hex = turned([q, r], rotation);
     const index = SECTOR_HEXES.findIndex((other) => other[0] === hex[0] && other[1] === hex[1]);
-    homes[index] = HOME_PLANET_TYPES.find((home) => home === type);
+    homes[index] = type;
   }
   return homes;
 }
 
-export function usesLostFleet({ enabledExpansionIds }: SetupSettings): boolean {
-  return enabledExpansionIds.includes("lost-fleet");
+const ALL_TYPES: readonly PlanetType[] = [...HOME_PLANET_TYPES, "gaia", "transdim"];
+const boards = new Map<string, Board>();
+
+export function boardOf({ settings }: Setup): Board {
+  const { playerCount, enabledExpansionIds, options } = settings;
+  return boardFor(
+    playerCount,
+    enabledExpansionIds.includes(LOST_FLEET),
+    options?.center,
+    options?.apart
+  );
 }
 
-const boards = new Map<Layout, Board>();
-
-export function boardFor(settings: SetupSettings): Board {
-  const layout = layoutFor(settings.playerCount, usesLostFleet(settings));
-  const board = boards.get(layout) ?? buildBoard(layout, SECTOR_FACES);
-  boards.set(layout, board);
+/** `center` and `apart` are the values of those options. */
+export function boardFor(
+  playerCount: number,
+  hasLostFleet: boolean,
+  center?: string,
+  apart?: string
+): Board {
+  const name = `${playerCount} ${hasLostFleet} ${center} ${apart}`;
+  const board =
+    boards.get(name) ??
+    buildBoard(
+      layoutFor(playerCount, hasLostFleet, center === "low"),
+      SECTOR_FACES,
+      apart === "all" ? ALL_TYPES : HOME_PLANET_TYPES
+    );
+  boards.set(name, board);
   return board;
 }
 

@@ -1,5 +1,6 @@
-import type { DeepSpacePlacement, Placement, Setup } from "../../../model/setup";
-import { boardFor } from "./board";
+import type { Setup } from "../../../model/setup";
+import type { DeepSpacePlacement, Placement } from "../extrasSchema";
+import { boardOf } from "./board";
 import { type Hex, SECTOR_HEXES, shifted, turned } from "./hex";
 import { DEEP_SPACE_FACES, interspaceSetFor, type PlanetType, SECTOR_FACES } from "./tiles";
 
@@ -23,16 +24,21 @@ export interface NumberedTile extends MapTile {
 
 export type PlacedSector = NumberedTile & Pick<Placement, "position" | "rotation">;
 
+export interface Interspace extends MapTile {
+  hex: Hex;
+  shipId?: string;
+}
+
 /** Everything on the map, in board coordinates. */
 export interface MapDescription {
   sectors: PlacedSector[];
   deepSpace: NumberedTile[];
-  interspaces: MapTile[];
-  ships: { id: string; hex: Hex }[];
+  interspaces: Interspace[];
 }
 
-export function describeMap({ settings, mapLayout, lostFleet }: Setup): MapDescription {
-  const { centers, holes, deepSpaceSlots } = boardFor(settings).layout;
+export function describeMap(setup: Setup): MapDescription {
+  const { settings, mapLayout, lostFleet } = setup;
+  const { centers, holes, deepSpaceSlots } = boardOf(setup).layout;
   const { ships, others } = interspaceSetFor(settings.playerCount);
   const contents = holes.map((hex, hole) => ({ hex, content: lostFleet?.interspaces[hole] }));
   return {
@@ -45,15 +51,14 @@ export function describeMap({ settings, mapLayout, lostFleet }: Setup): MapDescr
       return placement ? describeDeepSpace(placement, hexes) : [];
     }),
     interspaces: contents.map(({ hex, content }) => ({
+      hex,
       hexes: [hex],
+      shipId: ships.find((id) => id === content),
       planets: planetOn(
         hex,
         others.find((other) => other === content)
       ),
     })),
-    ships: ships.flatMap((id) =>
-      contents.filter(({ content }) => content === id).map(({ hex }) => ({ id, hex }))
-    ),
   };
 }
 

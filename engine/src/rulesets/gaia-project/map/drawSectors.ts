@@ -1,5 +1,5 @@
 import { Random } from "../../../draw/random";
-import type { Placement } from "../../../model/setup";
+import type { Placement } from "../extrasSchema";
 import { type Board, clashesOn, ROTATIONS } from "./board";
 import { CENTRAL_SECTOR_IDS, type Layout } from "./layouts";
 

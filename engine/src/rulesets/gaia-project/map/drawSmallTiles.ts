@@ -1,5 +1,5 @@
 import { Random } from "../../../draw/random";
-import type { DeepSpacePlacement, LostFleet } from "../../../model/setup";
+import type { DeepSpacePlacement, LostFleet } from "../extrasSchema";
 import type { Layout } from "./layouts";
 import { DEEP_SPACE_FACES, type InterspaceSet } from "./tiles";
 

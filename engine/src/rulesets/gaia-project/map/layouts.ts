@@ -112,8 +112,14 @@ const LARGE_FLEET: Layout = {
   ],
 };
 
-export function layoutFor(playerCount: number, hasLostFleet: boolean): Layout {
+const LOW_CENTER: Layout = { ...TEN_SECTORS, centralPositions: [1, 4, 5, 8] };
+
+export function layoutFor(
+  playerCount: number,
+  hasLostFleet: boolean,
+  hasLowCenter = false
+): Layout {
   if (playerCount <= 2) return hasLostFleet ? SMALL_FLEET : SEVEN_SECTORS;
-  if (!hasLostFleet) return TEN_SECTORS;
+  if (!hasLostFleet) return hasLowCenter ? LOW_CENTER : TEN_SECTORS;
   return playerCount === 3 ? MEDIUM_FLEET : LARGE_FLEET;
 }

@@ -1,9 +1,10 @@
-import type { Placement, Setup } from "../../../model/setup";
-import { boardFor, type Clash, clashesOn, ROTATIONS } from "./board";
+import type { Setup } from "../../../model/setup";
+import type { Placement } from "../extrasSchema";
+import { boardOf, type Clash, clashesOn, ROTATIONS } from "./board";
 
-/** Touching home planets of one type. A drawn map has none until someone turns a sector. */
-export function findClashes({ settings, mapLayout }: Setup): Clash[] {
-  return mapLayout ? clashesOn(boardFor(settings), mapLayout) : [];
+/** Touching planets that must stay apart. A drawn map has none until someone turns a sector. */
+export function findClashes(setup: Setup): Clash[] {
+  return setup.mapLayout ? clashesOn(boardOf(setup), setup.mapLayout) : [];
 }
 
 export function withRotations<T extends Setup>(

@@ -1,0 +1,96 @@
+import { itemAt } from "../lists";
+import type { Component } from "../model/game";
+import type { Problem } from "../model/problem";
+import type { Place, Table } from "./plan";
+import { Random } from "./random";
+import { shortagesOf } from "./shortages";
+import { Dealer, leastLeeway } from "./solver/dealer";
+import { Effort, GaveUp } from "./solver/effort";
+import { type Puzzle, puzzleOf } from "./solver/puzzle";
+import type { Chain, Task } from "./task";
+
+/** A chain that every seed can deal. One step under no limit needs no puzzle. */
+export interface SettledChain {
+  tasks: readonly Task[];
+  solved?: { puzzle: Puzzle; leeway: readonly number[] };
+}
+
+/** Decides, for all seeds at once, whether a chain can be dealt, and which optional steps with it. */
+export function settleChain(chain: Chain, effort: Effort): SettledChain | Problem[] {
+  return unlessTangled(chain, () => {
+    const required = chain.tasks.filter(({ step }) => !step.optional);
+    const whole = solve(chain, effort);
+    let settled = whole ?? solve({ ...chain, tasks: required }, effort);
+    if (!settled) return problemsOf({ ...chain, tasks: required }, effort);
+
+    for (const extra of whole ? [] : chain.tasks.filter(({ step }) => step.optional)) {
+      const kept: readonly Task[] = settled.tasks;
+      const tasks = chain.tasks.filter((task) => task === extra || kept.includes(task));
+      settled = solve({ ...chain, tasks }, effort) ?? settled;
+    }
+    // A rehearsal refuses a chain that has legal deals but would keep a host waiting for one.
+    if (!countsSuffice(chain)) dealChain(settled, new Map(), 0, effort);
+    return settled;
+  });
+}
+
+export function unlessTangled<T>({ tasks }: Chain, work: () => T): T | Problem[] {
+  try {
+    return work();
+  } catch (error) {
+    if (!(error instanceof GaveUp)) throw error;
+    return [{ kind: "tooTangled", type: itemAt(tasks, tasks.length - 1).step.type }];
+  }
+}
+
+function countsSuffice({ tasks, limits }: Chain): boolean {
+  return tasks.length === 1 && limits.length === (itemAt(tasks, 0).step.distinctBy ? 1 : 0);
+}
+
+function solve(chain: Chain, effort: Effort): SettledChain | undefined {
+  const { tasks, limits } = chain;
+  if (shortagesOf(tasks).length > 0) return undefined;
+  if (tasks.length <= 1 && limits.length === 0) return { tasks };
+  const puzzle = puzzleOf(chain, effort);
+  const leeway = countsSuffice(chain) ? [0] : leastLeeway(puzzle, effort);
+  return leeway && { tasks, solved: { puzzle, leeway } };
+}
+
+/** Blames the first step that cannot be dealt along with those before it. */
+function problemsOf({ tasks, limits }: Chain, effort: Effort): Problem[] {
+  const shortages = shortagesOf(tasks);
+  if (shortages.length > 0) return shortages;
+  const stuck = tasks.findIndex(
+    (_, index) =>
+      index === tasks.length - 1 || !solve({ tasks: tasks.slice(0, index + 1), limits }, effort)
+  );
+  const { key, type } = itemAt(tasks, stuck).step;
+  const limit = limits.find(({ keys, isAdvice }) => !isAdvice && keys[keys.length - 1] === key);
+  return [{ kind: "noLegalDeal", type, rule: limit?.name ?? "other" }];
+}
+
+export function dealChain(
+  { tasks, solved }: SettledChain,
+  table: Table,
+  seed: number,
+  effort = new Effort()
+): void {
+  const dealer = solved && new Dealer(solved.puzzle, solved.leeway, effort);
+  for (const { step, stream, places, candidates } of tasks) {
+    const random = new Random(seed, stream);
+    if (step.method === "place") lay(table, places, candidates);
+    else if (!dealer) lay(table, places, random.sample(candidates, places.length));
+    else {
+      const openings = places.map((place) => ({ place, candidates }));
+      lay(table, places, dealer.deal(openings, random));
+    }
+  }
+}
+
+export function lay(table: Table, places: readonly Place[], pieces: readonly Component[]): void {
+  places.forEach(({ key, index }, order) => {
+    const dealt = table.get(key) ?? [];
+    dealt[index] = pieces[order];
+    table.set(key, dealt);
+  });
+}

@@ -1,0 +1,4 @@
+import type { Ruleset } from "../ruleset";
+import { planRecipe } from "./plan";
+
+export const recipe: Ruleset = { plan: planRecipe };
