@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance } from "fastify";
 import type { CatalogueEntry } from "./catalogue/gameFile";
 import { artRoute } from "./routes/art";
 import { catalogueRoute } from "./routes/catalogue";
-import { webAppRoutes } from "./routes/webApp";
+import { webAppRoute } from "./routes/webApp";
 
 /** Without `webRoot` the server offers only the catalogue and its artwork. */
 export function createServer(
@@ -13,8 +13,7 @@ export function createServer(
 ): FastifyInstance {
   const app = Fastify({
     forceCloseConnections: true,
-    // The app reads a link's token itself, so stray text after it must not fail the request.
-    rewriteUrl: ({ url = "/" }) => (url.startsWith("/s/") ? "/s" : url),
+    rewriteUrl: ({ url = "/" }) => decodable(url),
   });
   app.register(cors, { methods: ["GET", "HEAD"] });
   app.register(etag);
@@ -27,6 +26,16 @@ export function createServer(
     entries.map(({ game }) => game)
   );
   artRoute(app, entries);
-  if (webRoot) app.register(webAppRoutes, { root: webRoot });
+  if (webRoot) webAppRoute(app, webRoot);
   return app;
+}
+
+/** The router refuses a broken escape, as in a link that was cut short. The app can explain it. */
+function decodable(url: string): string {
+  try {
+    decodeURIComponent(url);
+    return url;
+  } catch {
+    return url.replaceAll("%", "%25");
+  }
 }

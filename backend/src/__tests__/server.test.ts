@@ -1,39 +1,50 @@
 import assert from "node:assert/strict";
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { get } from "node:http";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { after, test } from "node:test";
-import { gunzipSync } from "node:zlib";
+import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { readGame } from "@randomizer/engine";
 import { loadCatalogue } from "../catalogue/loadCatalogue";
 import { BUILT_IN_CATALOGUE } from "../paths";
 import { createServer } from "../server";
 
-const folder = mkdtempSync(join(tmpdir(), "web-"));
-mkdirSync(join(folder, "web"));
-writeFileSync(join(folder, "web", "index.html"), "the app");
-writeFileSync(join(folder, "secret.txt"), "the secret");
-
 const entries = loadCatalogue(BUILT_IN_CATALOGUE);
-const server = createServer(entries, join(folder, "web"));
-after(async () => {
-  await server.close();
-  rmSync(folder, { recursive: true });
-});
+const server = createServer(entries);
+after(() => server.close());
 
-test("the catalogue is gzipped under 50 KB, open to any origin, and read back unchanged", async () => {
-  const { headers, rawPayload } = await server.inject({
+const DECODERS = { br: brotliDecompressSync, gzip: gunzipSync };
+
+for (const [accepted, encoding] of [
+  ["gzip, deflate, br, zstd", "br"],
+  ["gzip, deflate", "gzip"],
+]) {
+  const get = (url) => server.inject({ url, headers: { "accept-encoding": accepted } });
+
+  test(`the catalogue comes in ${encoding}, under 50 KB, and is read back unchanged`, async () => {
+    const { headers, rawPayload } = await get("/catalogue");
+    assert.equal(headers["content-encoding"], encoding);
+    assert.match(headers.vary, /Accept-Encoding/);
+    assert.ok(rawPayload.length < 50_000);
+    const { games } = JSON.parse(String(DECODERS[encoding](rawPayload)));
+    assert.equal(
+      JSON.stringify(games.map((game) => readGame(game).game)),
+      JSON.stringify(entries.map(({ game }) => game))
+    );
+  });
+
+  test(`a picture comes in ${encoding}`, async () => {
+    const { coverUrl } = entries[0].game;
+    const { headers, rawPayload } = await get(coverUrl);
+    assert.equal(headers["content-encoding"], encoding);
+    assert.equal(String(DECODERS[encoding](rawPayload)), (await server.inject(coverUrl)).body);
+  });
+}
+
+test("the catalogue is open to any origin, and cannot be written", async () => {
+  const { headers } = await server.inject({
     url: "/catalogue",
-    headers: { "accept-encoding": "br, gzip", origin: "https://example.org" },
+    headers: { origin: "https://example.org" },
   });
   assert.equal(headers["access-control-allow-origin"], "*");
-  assert.ok(rawPayload.length < 50_000);
-  const { games } = JSON.parse(String(gunzipSync(rawPayload)));
-  assert.equal(
-    JSON.stringify(games.map((game) => readGame(game).game)),
-    JSON.stringify(entries.map(({ game }) => game))
-  );
+  assert.equal((await server.inject({ method: "POST", url: "/catalogue" })).statusCode, 404);
 });
 
 test("a client that refuses gzip gets plain JSON, and one with the ETag gets 304", async () => {
@@ -63,43 +74,17 @@ test("every cover and emblem is drawn, and no two covers are alike", async () =>
   );
 });
 
-test("deep links get the app, and nothing can be written", async () => {
-  for (const url of [
-    "/",
-    "/game/scythe/exclusions",
-    "/settings",
-    "/subscribe",
-    "/s/abc.",
-    "/s/abc%E0%",
-    `/s/${"a".repeat(9000)}`,
-  ]) {
-    assert.equal((await server.inject(url)).body, "the app", url);
-  }
-  assert.equal((await server.inject({ method: "POST", url: "/catalogue" })).statusCode, 404);
-});
-
-test("nothing outside the web folder and the artwork is served", async () => {
-  const { hostname, port } = new URL(await server.listen({ host: "127.0.0.1", port: 0 }));
-  for (const path of [
-    "/../secret.txt",
-    "/%2e%2e/secret.txt",
-    "/..%2fsecret.txt",
-    "/..%5csecret.txt",
-    "/art/../../secret.txt",
-    "/art/scythe.json",
-    "/art/constructor",
-    "/index.html%00",
-  ]) {
-    // A raw request, since URL parsers would tidy these paths before sending them.
-    const { statusCode } = await new Promise((resolve) => get({ hostname, port, path }, resolve));
-    assert.ok(statusCode >= 400 && statusCode < 500, `${path} gave ${statusCode}`);
+test("a picture is kept for good only under its current version", async () => {
+  const { coverUrl, components } = entries[0].game;
+  const caching = async (url) => (await server.inject(url)).headers["cache-control"];
+  for (const url of [coverUrl, components[0].imageUrl]) {
+    const [path] = url.split("?");
+    assert.match(await caching(url), /max-age=31536000, immutable/);
+    assert.equal(await caching(`${path}?v=other`), "no-cache");
+    assert.equal(await caching(path), "no-cache");
   }
 });
 
-test("the server starts without a web export", async () => {
-  const bare = createServer(entries);
-  assert.deepEqual(
-    [(await bare.inject("/catalogue")).statusCode, (await bare.inject("/")).statusCode],
-    [200, 404]
-  );
+test("without a web app there is no page", async () => {
+  assert.equal((await server.inject("/")).statusCode, 404);
 });

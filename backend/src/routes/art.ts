@@ -2,6 +2,8 @@ import type { FastifyInstance } from "fastify";
 import { drawCover } from "../art/cover";
 import { drawEmblem } from "../art/emblem";
 import type { CatalogueEntry } from "../catalogue/gameFile";
+import { ASK_EACH_TIME, KEEP_FOR_GOOD } from "./caching";
+import { compress, sendEncoded } from "./encodings";
 
 /** Draws each picture when asked. No path from a request reaches the disk. */
 export function artRoute(app: FastifyInstance, entries: readonly CatalogueEntry[]): void {
@@ -10,13 +12,17 @@ export function artRoute(app: FastifyInstance, entries: readonly CatalogueEntry[
     pictures.set(`${game.id}.svg`, () => drawCover(cover));
     emblems.forEach((emblem, id) => pictures.set(`${game.id}/${id}.svg`, () => drawEmblem(emblem)));
   }
+  const currentUrls = new Set(
+    entries.flatMap(({ game }) => [game.coverUrl, ...game.components.map((it) => it.imageUrl)])
+  );
 
   app.get<{ Params: { "*": string } }>("/art/*", (request, reply) => {
     const draw = pictures.get(request.params["*"]);
-    if (!draw) return reply.code(404).send({ error: "No such picture" });
-    return reply
-      .type("image/svg+xml")
-      .header("cache-control", "public, max-age=86400")
-      .send(draw());
+    if (!draw) return reply.callNotFound();
+    const svg = Buffer.from(draw());
+    // Any other version gets today's picture too, which must not be kept under that address.
+    const caching = currentUrls.has(request.url) ? KEEP_FOR_GOOD : ASK_EACH_TIME;
+    reply.type("image/svg+xml").header("cache-control", caching);
+    return sendEncoded(reply, svg, (compression) => compress(svg, compression));
   });
 }

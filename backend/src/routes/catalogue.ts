@@ -1,19 +1,16 @@
-import { createHash } from "node:crypto";
-import { gzipSync } from "node:zlib";
-import { negotiate } from "@fastify/accept-negotiator";
 import type { Game } from "@randomizer/engine";
 import type { FastifyInstance } from "fastify";
+import { ASK_EACH_TIME, etagOf } from "./caching";
+import { compress, sendEncoded } from "./encodings";
 
 /** The reply never changes while the server runs, so it is encoded and hashed once. */
 export function catalogueRoute(app: FastifyInstance, games: readonly Game[]): void {
   const plain = Buffer.from(JSON.stringify({ games }));
-  const gzipped = gzipSync(plain, { level: 9 });
-  const etag = `W/"${createHash("sha256").update(plain).digest("base64url")}"`;
+  const compressed = { br: compress(plain, "br"), gzip: compress(plain, "gzip") };
+  const headers = { etag: etagOf(plain), "cache-control": ASK_EACH_TIME };
 
-  app.get("/catalogue", (request, reply) => {
-    reply.type("application/json; charset=utf-8");
-    reply.headers({ etag, "cache-control": "no-cache", vary: "Accept-Encoding" });
-    const takesGzip = negotiate(request.headers["accept-encoding"] ?? "", ["gzip"]) === "gzip";
-    return takesGzip ? reply.header("content-encoding", "gzip").send(gzipped) : reply.send(plain);
+  app.get("/catalogue", (_, reply) => {
+    reply.type("application/json; charset=utf-8").headers(headers);
+    return sendEncoded(reply, plain, (compression) => compressed[compression]);
   });
 }

@@ -1,15 +1,26 @@
-import compress from "@fastify/compress";
-import serveStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
+import { sendEncoded } from "./encodings";
+import { readWebFiles } from "./webFiles";
 
-/** The app's own addresses. They all get its one page, which then reads the path. */
-const SCREEN_PATHS = ["/game/*", "/s", "/settings", "/subscribe"];
+const ASSET_FOLDER = /^\/(?:_expo|assets)\//;
+const FILE_EXTENSION = /\.(?:css|gif|ico|jpe?g|js|json|map|png|svg|ttf|txt|webp|woff2?|xml)$/i;
+const SHARE_LINK = /^\/s\//i;
 
-export async function webAppRoutes(
-  app: FastifyInstance,
-  { root }: { root: string }
-): Promise<void> {
-  await app.register(compress);
-  await app.register(serveStatic, { root });
-  for (const path of SCREEN_PATHS) app.get(path, (_, reply) => reply.sendFile("index.html"));
+/** Every address that names no file gets the app's one page, which then reads the path. */
+export function webAppRoute(app: FastifyInstance, root: string): void {
+  const files = readWebFiles(root);
+  const page = files.get("/index.html");
+
+  app.get<{ Params: { "*": string } }>("/*", (request, reply) => {
+    const path = `/${request.params["*"]}`;
+    const file = files.get(path) ?? (namesAFile(path) ? undefined : page);
+    if (!file) return reply.callNotFound();
+    reply.headers(file.headers);
+    return sendEncoded(reply, file.plain, (compression) => file.compressed[compression]);
+  });
+}
+
+function namesAFile(path: string): boolean {
+  // A share link may arrive with any text after its token.
+  return ASSET_FOLDER.test(path) || (FILE_EXTENSION.test(path) && !SHARE_LINK.test(path));
 }

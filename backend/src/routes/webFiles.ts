@@ -1,0 +1,44 @@
+import { readdirSync, readFileSync, statSync } from "node:fs";
+import { join, sep } from "node:path";
+import mime from "mime";
+import { ASK_EACH_TIME, etagOf, KEEP_FOR_GOOD } from "./caching";
+import type { Compression } from "./encodings";
+
+export interface WebFile {
+  headers: Record<string, string>;
+  plain: Buffer;
+  compressed: Record<Compression, Buffer | undefined>;
+}
+
+const COMPRESSED_COPY = /\.(?:br|gz)$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/**
+ * A web build, by URL path. It is small enough to keep in memory, where every reply shares one
+ * buffer and no path from a request reaches the disk.
+ */
+export function readWebFiles(root: string): Map<string, WebFile> {
+  const contents = new Map(
+    readdirSync(root, { recursive: true, encoding: "utf8" })
+      .filter((name) => statSync(join(root, name)).isFile())
+      .map((name) => [`/${name.replaceAll(sep, "/")}`, readFileSync(join(root, name))])
+  );
+
+  const files = new Map<string, WebFile>();
+  for (const [path, plain] of contents) {
+    if (COMPRESSED_COPY.test(path)) continue;
+    const headers = {
+      "content-type": contentTypeOf(path),
+      "cache-control": HASHED_NAME.test(path) ? KEEP_FOR_GOOD : ASK_EACH_TIME,
+      etag: etagOf(plain),
+    };
+    const compressed = { br: contents.get(`${path}.br`), gzip: contents.get(`${path}.gz`) };
+    files.set(path, { headers, plain, compressed });
+  }
+  return files;
+}
+
+function contentTypeOf(path: string): string {
+  const type = mime.getType(path) ?? "application/octet-stream";
+  return type.startsWith("text/") ? `${type}; charset=utf-8` : type;
+}
