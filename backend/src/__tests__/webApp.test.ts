@@ -9,7 +9,7 @@ import { createServer } from "../server";
 
 const HASH = "0123456789abcdef0123456789abcdef";
 const BUNDLE = `/_expo/static/js/web/index-${HASH}.js`;
-const FONT = `/assets/fonts/Manrope.${HASH}.woff2`;
+const FONT = `/generated/Manrope.${HASH}.woff2`;
 
 const folder = mkdtempSync(join(tmpdir(), "web-"));
 for (const [path, content] of Object.entries({

@@ -2,7 +2,7 @@ import type { FastifyInstance } from "fastify";
 import { sendEncoded } from "./encodings";
 import { readWebFiles } from "./webFiles";
 
-const ASSET_FOLDER = /^\/(?:_expo|assets)\//;
+const ASSET_FOLDER = /^\/(?:_expo|assets|generated)\//;
 const FILE_EXTENSION = /\.(?:css|gif|ico|jpe?g|js|json|map|png|svg|ttf|txt|webp|woff2?|xml)$/i;
 const SHARE_LINK = /^\/s\//i;
 
@@ -15,8 +15,7 @@ export function webAppRoute(app: FastifyInstance, root: string): void {
     const path = `/${request.params["*"]}`;
     const file = files.get(path) ?? (namesAFile(path) ? undefined : page);
     if (!file) return reply.callNotFound();
-    reply.headers(file.headers);
-    return sendEncoded(reply, file.plain, (compression) => file.compressed[compression]);
+    return sendEncoded(reply.headers(file.headers), file.body);
   });
 }
 

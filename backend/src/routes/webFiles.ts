@@ -1,13 +1,12 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join, sep } from "node:path";
 import mime from "mime";
-import { ASK_EACH_TIME, etagOf, KEEP_FOR_GOOD } from "./caching";
-import type { Compression } from "./encodings";
+import { ASK_EACH_TIME, KEEP_FOR_GOOD } from "./caching";
+import { type Encoded, withCopies } from "./encodings";
 
 export interface WebFile {
   headers: Record<string, string>;
-  plain: Buffer;
-  compressed: Record<Compression, Buffer | undefined>;
+  body: Encoded;
 }
 
 const COMPRESSED_COPY = /\.(?:br|gz)$/;
@@ -30,10 +29,9 @@ export function readWebFiles(root: string): Map<string, WebFile> {
     const headers = {
       "content-type": contentTypeOf(path),
       "cache-control": HASHED_NAME.test(path) ? KEEP_FOR_GOOD : ASK_EACH_TIME,
-      etag: etagOf(plain),
     };
-    const compressed = { br: contents.get(`${path}.br`), gzip: contents.get(`${path}.gz`) };
-    files.set(path, { headers, plain, compressed });
+    const copies = { br: contents.get(`${path}.br`), gzip: contents.get(`${path}.gz`) };
+    files.set(path, { headers, body: withCopies(plain, copies) });
   }
   return files;
 }
