@@ -19,7 +19,7 @@ const appZone = (folders, banned) =>
   );
 
 export default defineConfig(
-  globalIgnores(["frontend/dist*", "**/.expo", "**/coverage", "e2e/test-results"]),
+  globalIgnores(["{backend,frontend}/dist*", "**/.expo", "**/coverage", "e2e/test-results"]),
   expo,
   {
     files: ["**/*.{ts,tsx}"],

@@ -5,6 +5,15 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="description" content="Legal, fair and reproducible board game setups." />
     <title>Setup Randomizer</title>
+    <script>
+      try {
+        document.documentElement.dataset.theme = JSON.parse(localStorage.getItem("state/1/theme"));
+      } catch {
+        // The frame then follows the device.
+      }
+    </script>
+    <!-- The build makes the colours, fonts and icons. -->
+    <link rel="stylesheet" href="/generated/page.css" />
     <style>
       html,
       body,
@@ -14,7 +23,7 @@
       }
       body {
         overflow: hidden;
-        background: #f5ecd7;
+        background: var(--page);
         touch-action: manipulation;
       }
       #root {
@@ -23,15 +32,89 @@
       :lang(ko) {
         word-break: keep-all;
       }
-      @media (prefers-color-scheme: dark) {
-        body {
-          background: #0e0e13;
+
+      #frame {
+        position: fixed;
+        inset: 0;
+        background: var(--panel);
+        color: var(--quiet);
+        font:
+          16px/22px system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #frame .column {
+        display: flex;
+        flex-direction: column;
+        max-width: 640px;
+        height: 100%;
+        margin: auto;
+        background: var(--page);
+      }
+      #frame .name {
+        padding-top: env(safe-area-inset-top);
+        background: var(--panel);
+        box-shadow: 0 4px 20px var(--glow);
+        color: var(--text);
+        font:
+          700 16px/64px SpaceGrotesk_700Bold,
+          system-ui,
+          sans-serif;
+      }
+      #frame .waiting {
+        margin: auto;
+        padding: 32px;
+      }
+      #frame .spinner {
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 3px solid var(--glow);
+        border-top-color: var(--primary);
+        border-radius: 50%;
+      }
+      #frame .advice {
+        visibility: hidden;
+        animation: appear 0s 15s forwards;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #frame .spinner {
+          animation: turn 1s linear infinite;
+        }
+      }
+      @keyframes turn {
+        to {
+          transform: rotate(1turn);
+        }
+      }
+      @keyframes appear {
+        to {
+          visibility: visible;
         }
       }
     </style>
   </head>
   <body>
-    <noscript>Setup Randomizer needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="frame" data-testid="loading-frame">
+      <div class="column">
+        <div class="name">Setup Randomizer</div>
+        <div class="waiting">
+          <div class="spinner" role="progressbar" aria-label="Loading"></div>
+          <noscript><p>Setup Randomizer needs JavaScript.</p></noscript>
+          <p class="advice">Still loading. Check your connection, then reload the page.</p>
+        </div>
+      </div>
+    </div>
+    <script>
+      // React's first render is empty, so the frame stays until the app has words to show.
+      new MutationObserver((_, observer) => {
+        if (!document.getElementById("root").textContent) return;
+        document.getElementById("frame").remove();
+        // While this link holds a stalled catalogue request, the app can neither abort nor retry it.
+        document.querySelector('link[as="fetch"]')?.remove();
+        observer.disconnect();
+      }).observe(document.getElementById("root"), { childList: true, subtree: true });
+    </script>
   </body>
 </html>

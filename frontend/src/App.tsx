@@ -1,10 +1,8 @@
-import { loadAsync as loadFonts } from "expo-font";
 import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { useColorScheme } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ICON_FONT } from "./components/shared/Icon";
 import { i18n, languageAmong } from "./i18n";
 import { LanguageContext } from "./i18n/catalogueWords";
 import { Navigator } from "./navigation/Navigator";
@@ -12,8 +10,8 @@ import { AppFrame } from "./screens/parts/AppFrame";
 import { applyAppearance } from "./services/appearance";
 import { launch, watchDevice } from "./store/launch";
 import { useUserStore } from "./store/userStore";
+import { prepareFonts } from "./theme/fonts";
 import { createTheme, ThemeContext } from "./theme/theme";
-import { FONT_FILES } from "./theme/typography";
 
 export function App(): ReactNode {
   const isReady = useLaunch();
@@ -51,9 +49,7 @@ function useLaunch(): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     // A font that fails to load leaves the system's, which is no reason to stay shut.
-    void Promise.allSettled([launch(), loadFonts({ ...FONT_FILES, ...ICON_FONT })]).then(() =>
-      setIsReady(true)
-    );
+    void Promise.allSettled([launch(), prepareFonts()]).then(() => setIsReady(true));
     return watchDevice();
   }, []);
   return isReady;

@@ -1,23 +1,20 @@
-import { Manrope_400Regular } from "@expo-google-fonts/manrope/400Regular";
-import { Manrope_700Bold } from "@expo-google-fonts/manrope/700Bold";
-import { SpaceGrotesk_700Bold } from "@expo-google-fonts/space-grotesk/700Bold";
 import type { TextStyle } from "react-native";
 import type { Language } from "../i18n";
-
-export const FONT_FILES = { Manrope_400Regular, Manrope_700Bold, SpaceGrotesk_700Bold };
+import { fontStyleOf } from "./fonts";
+import { type Typeface, TYPEFACES } from "./typefaces";
 
 /** For digits and Latin letters, whatever the language. */
-export const NUMBER_FONT = "SpaceGrotesk_700Bold";
+export const NUMBER_FONT = fontStyleOf("SpaceGrotesk_700Bold").fontFamily;
 
 export type TextVariant =
   "title" | "heading" | "body" | "strong" | "detail" | "caption" | "tag" | "button" | "number";
 
 export function typographyFor(language: Language): Record<TextVariant, TextStyle> {
   // Neither typeface has Hangul, so Korean takes the system font, without letter spacing.
-  const face = (fontFamily: keyof typeof FONT_FILES, letterSpacing?: number): TextStyle =>
+  const face = (typeface: Typeface, letterSpacing?: number): TextStyle =>
     language === "ko"
-      ? { fontWeight: fontFamily.endsWith("Bold") ? "700" : "400" }
-      : { fontFamily, letterSpacing };
+      ? { fontWeight: TYPEFACES[typeface].weight }
+      : { ...fontStyleOf(typeface), letterSpacing };
 
   return {
     title: { ...face("SpaceGrotesk_700Bold"), fontSize: 20, lineHeight: 26 },
@@ -33,6 +30,6 @@ export function typographyFor(language: Language): Record<TextVariant, TextStyle
       lineHeight: 20,
       textTransform: "uppercase",
     },
-    number: { fontFamily: NUMBER_FONT, fontSize: 16, lineHeight: 22 },
+    number: { ...fontStyleOf("SpaceGrotesk_700Bold"), fontSize: 16, lineHeight: 22 },
   };
 }

@@ -1,11 +1,10 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { Palette } from "../../theme/palettes";
 import { useTheme } from "../../theme/theme";
+import { IconGlyph } from "./IconGlyph";
+import type { IconName } from "./iconNames";
 
-export const ICON_FONT = MaterialIcons.font;
-
-export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+export type { IconName };
 
 interface Props {
   name: IconName;
@@ -16,5 +15,5 @@ interface Props {
 /** Decoration only: whatever holds it carries the label. */
 export function Icon({ name, tone = "text", size = 24 }: Props): ReactNode {
   const { colors } = useTheme();
-  return <MaterialIcons aria-hidden name={name} size={size} color={colors[tone]} />;
+  return <IconGlyph name={name} size={size} color={colors[tone]} />;
 }

@@ -1,0 +1,3 @@
+import { writePageStyles } from "./web/pageStyles";
+
+void writePageStyles();
