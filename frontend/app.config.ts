@@ -24,10 +24,20 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
-  plugins: [["expo-localization", { supportedLocales: ["en", "ko"] }]],
+  experiments: { reactCompiler: true },
+  plugins: [
+    ["expo-localization", { supportedLocales: ["en", "ko"] }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/adaptive-icon.png", imageWidth: 200, backgroundColor: NIGHT },
+    ],
+  ],
   extra: {
     apiUrl: process.env.API_URL,
     publicUrl: process.env.PUBLIC_URL,
+    termsUrl: process.env.TERMS_URL,
+    privacyUrl: process.env.PRIVACY_URL,
+    manageSubscriptionUrl: process.env.MANAGE_SUBSCRIPTION_URL,
     devServerPort: process.env.PORT || "3000",
   },
 };

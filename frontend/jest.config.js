@@ -11,5 +11,8 @@ const project = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [project("ios", ["**/*.test.ts?(x)"]), project("android", ["**/App.test.tsx"])],
+  projects: [
+    project("ios", ["**/*.test.ts?(x)"]),
+    project("android", ["**/src/__tests__/*.test.tsx"]),
+  ],
 };

@@ -17,3 +17,6 @@ jest.mock("expo-constants", () => ({
     expoConfig: { ...require("./app.config").default, extra: { apiUrl: "https://catalogue.test" } },
   },
 }));
+
+// The preset's views cannot be measured, so every row of a list is given one height.
+require("react-native").View.prototype.getBoundingClientRect = () => ({ height: 60 });

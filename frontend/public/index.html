@@ -32,6 +32,10 @@
       :lang(ko) {
         word-break: keep-all;
       }
+      /* A screen under another keeps its layout and scroll position, and is not painted. */
+      [data-covered] {
+        content-visibility: hidden;
+      }
 
       #frame {
         position: fixed;
@@ -46,7 +50,6 @@
       #frame .column {
         display: flex;
         flex-direction: column;
-        max-width: 640px;
         height: 100%;
         margin: auto;
         background: var(--page);

@@ -1,32 +1,36 @@
 import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
-import { useColorScheme } from "react-native";
+import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
+import { useColorScheme, useWindowDimensions } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { i18n, languageAmong } from "./i18n";
 import { LanguageContext } from "./i18n/catalogueWords";
+import { AppFrame } from "./navigation/AppFrame";
 import { Navigator } from "./navigation/Navigator";
-import { AppFrame } from "./screens/parts/AppFrame";
 import { applyAppearance } from "./services/appearance";
 import { launch, watchDevice } from "./store/launch";
-import { useUserStore } from "./store/userStore";
+import * as preferences from "./store/preferences";
+import { useEntry } from "./store/storage/entries";
 import { prepareFonts } from "./theme/fonts";
-import { createTheme, ThemeContext } from "./theme/theme";
+import { createTheme, TABLET_WIDTH, ThemeContext } from "./theme/theme";
 
 export function App(): ReactNode {
   const isReady = useLaunch();
   const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
   const deviceLanguage = languageAmong(useLocales().map(({ languageCode }) => languageCode));
-  const scheme = useUserStore(({ theme }) => (theme === "system" ? deviceScheme : theme));
-  const language = useUserStore((state) =>
-    state.language === "system" ? deviceLanguage : state.language
-  );
-  const theme = useMemo(() => createTheme(scheme, language), [scheme, language]);
+  const [chosenScheme, chosenLanguage] = [
+    useEntry(preferences.theme),
+    useEntry(preferences.language),
+  ];
+  const scheme = chosenScheme === "system" ? deviceScheme : chosenScheme;
+  const language = chosenLanguage === "system" ? deviceLanguage : chosenLanguage;
+  const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
+  const theme = createTheme(scheme, language, isTablet);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
-    applyAppearance(scheme, language);
-  }, [scheme, language]);
+    applyAppearance(scheme, chosenScheme !== "system", language);
+  }, [scheme, chosenScheme, language]);
 
   return (
     <SafeAreaProvider>

@@ -5,9 +5,9 @@ import axios from "axios";
 import * as Clipboard from "expo-clipboard";
 import { AccessibilityInfo, Linking, Text } from "react-native";
 import { App } from "../App";
-import { ErrorBoundary } from "../components/ErrorBoundary";
-import { EMPTY_STATE } from "../store/savedState";
-import { useUserStore } from "../store/userStore";
+import { ErrorBoundary } from "../components/shared/ErrorBoundary";
+import { recordOf } from "../store/history/records";
+import { eraseEntries } from "../store/storage/entries";
 import { builtInGame } from "./builtInGame";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
@@ -19,8 +19,8 @@ const games = [gaia, builtInGame("scythe")];
 const { setup } = drawSetup(gaia, settingsFor(gaia), 12345);
 const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
-beforeEach(() => {
-  useUserStore.setState(EMPTY_STATE);
+beforeEach(async () => {
+  await eraseEntries();
   jest.spyOn(axios, "get").mockResolvedValue({ data: JSON.stringify({ games }) });
   Clipboard.setStringAsync.mockResolvedValue(true);
   Linking.getInitialURL.mockResolvedValue(null);
@@ -42,8 +42,8 @@ test("Home, Randomize, a sector tap and Share", async () => {
   expect(await screen.findByText("Link copied")).toBeTruthy();
 
   const [link] = Clipboard.setStringAsync.mock.lastCall;
-  const saved = JSON.parse(await AsyncStorage.getItem("state/1/result/gaia-project"));
-  expect(link).toMatch(/^setuprandomizer:\/\/s\/1_gaia-project_/);
+  const [saved] = JSON.parse(await AsyncStorage.getItem("state/2/game/gaia-project")).draws;
+  expect(link).toMatch(/^setuprandomizer:\/\/s\/2_gaia-project_/);
   expect(saved).toMatchObject(openShare(findToken(link), games).setup);
   expect(saved.mapLayout[3].rotation).toBe((saved.drawnRotations[3] + 1) % 6);
 });
@@ -72,7 +72,7 @@ test("a link opens in the running app", async () => {
   const [, onLink] = Linking.addEventListener.mock.lastCall;
   await act(() => onLink({ url: `setuprandomizer://s/${encodeShare(setup)}` }));
   expect(await screen.findByText("Seed 12345")).toBeTruthy();
-  expect(useUserStore.getState().lastResults.size).toBe(0);
+  expect(recordOf("gaia-project").draws).toEqual([]);
 });
 
 test("a crash shows a message with a way back", async () => {

@@ -1,7 +1,7 @@
 import { execSync } from "node:child_process";
 import { join } from "node:path";
 
-test("the native projects have the link scheme, follow the system theme and ask only for the network", () => {
+test("the native projects have the link scheme, a splash, follow the system theme and ask only for the network", () => {
   const output = execSync("expo config --type introspect --json", {
     cwd: join(__dirname, "../.."),
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
@@ -19,4 +19,7 @@ test("the native projects have the link scheme, follow the system theme and ask 
     (key) => /UsageDescription$/.test(key) && key !== "NSLocalNetworkUsageDescription"
   );
   expect(usages).toEqual([]);
+  expect(JSON.stringify(android.styles)).toContain("windowSplashScreenAnimatedIcon");
+  expect(ios.infoPlist.UILaunchStoryboardName).toBe("SplashScreen");
+  expect(JSON.stringify(ios.splashScreenStoryboard)).toContain("SplashScreenLogo");
 });

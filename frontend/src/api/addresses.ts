@@ -3,7 +3,10 @@ import { Platform } from "react-native";
 
 const LOOPBACK = /^https?:\/\/(?:localhost|127\.|\[::1\])/;
 
-function setting(name: "apiUrl" | "publicUrl" | "devServerPort"): string | undefined {
+const STORE_LINKS = ["termsUrl", "privacyUrl", "manageSubscriptionUrl"] as const;
+type StoreLink = (typeof STORE_LINKS)[number];
+
+function setting(name: "apiUrl" | "publicUrl" | "devServerPort" | StoreLink): string | undefined {
   const value: unknown = Constants.expoConfig?.extra?.[name];
   return (typeof value === "string" && value.trim().replace(/\/+$/, "")) || undefined;
 }
@@ -11,6 +14,13 @@ function setting(name: "apiUrl" | "publicUrl" | "devServerPort"): string | undef
 /** Where the web app is published, if it is. */
 export function publicUrl(): string | undefined {
   return setting("publicUrl");
+}
+
+export function storeLinks(): { name: StoreLink; url: string }[] {
+  return STORE_LINKS.flatMap((name) => {
+    const url = setting(name);
+    return url ? { name, url } : [];
+  });
 }
 
 /** The catalogue server. Undefined in a phone's release build that names no reachable one. */

@@ -1,9 +1,9 @@
+import { MAX_CATALOGUE_BYTES } from "@randomizer/engine";
 import axios from "axios";
 import * as v from "valibot";
 import { apiUrl } from "./addresses";
 
 const TIMEOUT_MS = 10_000;
-const MAX_REPLY_BYTES = 10 * 1024 * 1024;
 
 const replySchema = v.object({ games: v.pipe(v.array(v.unknown()), v.nonEmpty()) });
 
@@ -20,12 +20,13 @@ export async function fetchCatalogue(controller: AbortController): Promise<unkno
       responseType: "text",
       timeout: TIMEOUT_MS,
       signal: controller.signal,
-      // The XHR adapter does not enforce maxContentLength.
-      onDownloadProgress: ({ loaded }) => {
-        if (loaded > MAX_REPLY_BYTES) controller.abort();
+      // The XHR adapter does not enforce maxContentLength, and on Android `loaded` never grows.
+      onDownloadProgress: ({ event }) => {
+        const { responseText } = event.target as XMLHttpRequest;
+        if (responseText.length > MAX_CATALOGUE_BYTES) controller.abort();
       },
     });
-    if (controller.signal.aborted || data.length > MAX_REPLY_BYTES)
+    if (controller.signal.aborted || data.length > MAX_CATALOGUE_BYTES)
       throw new Error("Reply refused");
     return v.parse(replySchema, JSON.parse(data)).games;
   } finally {

@@ -12,13 +12,8 @@ export function describeProblem(
 
   const values = { ...problem, type: words.term(game, problem.type) };
   switch (problem.kind) {
-    case "notEnoughFor": {
-      const heading = game.headings.find(({ key }) => key === problem.key);
-      return t("problem.notEnoughFor", {
-        ...values,
-        step: heading ? words.name(heading) : problem.key,
-      });
-    }
+    case "notEnoughFor":
+      return t("problem.notEnoughFor", { ...values, step: words.heading(game, problem.key) });
     case "notEnoughGroups":
       return t("problem.notEnoughGroups", { ...values, group: words.term(game, problem.group) });
     case "noLegalDeal":

@@ -6,18 +6,23 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorBoundary } from "../components/ErrorBoundary";
-import { ExclusionsScreen } from "../screens/ExclusionsScreen";
-import { GameSetupScreen } from "../screens/GameSetupScreen";
-import { HomeScreen } from "../screens/HomeScreen";
-import { PaywallScreen } from "../screens/PaywallScreen";
-import { SettingsScreen } from "../screens/SettingsScreen";
-import { SharedSetupScreen } from "../screens/SharedSetupScreen";
+import { Platform } from "react-native";
+import { ErrorBoundary } from "../components/shared/ErrorBoundary";
+import { ExclusionsScreen } from "../screens/exclusions/ExclusionsScreen";
+import { GameSetupScreen } from "../screens/game-setup/GameSetupScreen";
+import { HomeScreen } from "../screens/home/HomeScreen";
+import { NotFoundScreen } from "../screens/not-found/NotFoundScreen";
+import { PaywallScreen } from "../screens/paywall/PaywallScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { SharedSetupScreen } from "../screens/shared-setup/SharedSetupScreen";
 import { useTheme } from "../theme/theme";
 import { linking } from "./linking";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** A browser would otherwise discard the layout of the screen beneath, and redo it on Back. */
+const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 export function Navigator(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ export function Navigator(): ReactNode {
       documentTitle={{ formatter: () => t("app.name") }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
         screenLayout={({ children }) => (
           <ErrorBoundary onRecover={goHome}>{children}</ErrorBoundary>
         )}
@@ -44,6 +49,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="SharedSetup" component={SharedSetupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

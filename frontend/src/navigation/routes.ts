@@ -4,10 +4,12 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type Routes = {
   Home: undefined;
   GameSetup: { gameId: string };
-  Exclusions: { gameId: string };
+  /** `group` is the type whose pieces it opens at. */
+  Exclusions: { gameId: string; group?: string };
   SharedSetup: { token: string };
   Settings: undefined;
   Paywall: undefined;
+  NotFound: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,11 +1,9 @@
-import type { ComponentType } from "react";
-
+/** The views that go with an adapter are chosen in `navigation/adViews.tsx`. */
 export interface AdService {
-  /** Resolves with the view to put in the banner slot, and rejects if no ad loads. */
-  showBanner(): Promise<ComponentType>;
+  /** Resolves when a banner is ready for its slot, and rejects if none loads. */
+  showBanner(): Promise<void>;
+  /** Rejects if none loads. */
   loadInterstitial(): Promise<void>;
-  /** Does nothing unless an interstitial has loaded. */
+  /** Shows the loaded interstitial once. Does nothing unless one has loaded. */
   showInterstitial(): Promise<void>;
-  /** Mounted once, for a service that draws its full-screen ads in React. */
-  Overlay?: ComponentType;
 }

@@ -1,34 +1,36 @@
-import type { ComponentType } from "react";
 import { create } from "zustand";
 import { ads } from "../services";
-import { whenSaved } from "./persistence";
-import { useUserStore } from "./userStore";
+import { whenOverlaysClosed } from "../services/overlays";
+import { entitlement, prefer, randomizeCount } from "./preferences";
+import { saveEdits, valueOf } from "./storage/entries";
 
 const DRAWS_PER_INTERSTITIAL = 5;
 
-export const useAdStore = create<{ Banner?: ComponentType }>(() => ({}));
+export const useAdStore = create(() => ({ hasBanner: false }));
 
 /** An ad that fails to load shows nothing, and troubles nobody. */
-function ignoreFailure(): undefined {
-  return undefined;
+function succeeds(request: Promise<void>): Promise<boolean> {
+  return request.then(
+    () => true,
+    () => false
+  );
 }
 
 export async function loadAds(): Promise<void> {
-  if (useUserStore.getState().entitlement.adFree) return;
-  ads.loadInterstitial().catch(ignoreFailure);
-  useAdStore.setState({ Banner: await ads.showBanner().catch(ignoreFailure) });
+  if (valueOf(entitlement).adFree) return;
+  void succeeds(ads.loadInterstitial());
+  useAdStore.setState({ hasBanner: await succeeds(ads.showBanner()) });
 }
 
 /** Counts a successful Randomize, and follows every fifth with an interstitial. */
 export async function countDraw(): Promise<void> {
-  const { entitlement, randomizeCount } = useUserStore.getState();
-  if (entitlement.adFree) return;
-  const isDue = randomizeCount + 1 >= DRAWS_PER_INTERSTITIAL;
-  useUserStore.setState({ randomizeCount: isDue ? 0 : randomizeCount + 1 });
+  if (valueOf(entitlement).adFree) return;
+  const count = valueOf(randomizeCount) + 1;
+  const isDue = count >= DRAWS_PER_INTERSTITIAL;
+  prefer(randomizeCount, isDue ? 0 : count);
   if (!isDue) return;
-  await whenSaved();
-  await ads.showInterstitial().catch(ignoreFailure);
+  await saveEdits();
+  await whenOverlaysClosed();
+  await succeeds(ads.showInterstitial());
   await loadAds();
 }
-
-export const AdOverlay: ComponentType | undefined = ads.Overlay;

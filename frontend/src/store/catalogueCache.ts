@@ -1,14 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { type Game, readGame } from "@randomizer/engine";
 import { parseJson } from "../utils/parseJson";
-import { readStorage } from "./readStorage";
+import { readStorage } from "./storage/readStorage";
 
 const PREFIX = "catalogue/1/";
 const GAME_PREFIX = `${PREFIX}game/`;
 
 // Android cannot read back an entry over about 2 MB, and holds 6 MB in all, the user's included.
 const MAX_ENTRY_BYTES = 1_500_000;
-const MAX_TOTAL_BYTES = 4_000_000;
+const MAX_TOTAL_BYTES = 3_200_000;
 
 /** A game with the JSON it was read from, which shows at a glance whether it has changed. */
 export interface CachedGame {

@@ -3,34 +3,35 @@ import { create } from "zustand";
 import { fetchCatalogue } from "../api/fetchCatalogue";
 import { withTimeout } from "../utils/withTimeout";
 import { type CachedGame, cachedGameOf, readCache, writeCache } from "./catalogueCache";
-import { STORAGE_PATIENCE_MS } from "./readStorage";
+import { STORAGE_PATIENCE_MS } from "./storage/readStorage";
 
 interface CatalogueState {
   games: readonly Game[];
   /** One good fetch unlocks Randomize until the app is closed. */
-  isFresh: boolean;
+  goodFetches: number;
   isFetching: boolean;
   isOffline: boolean;
 }
 
 export const useCatalogueStore = create<CatalogueState>(() => ({
   games: [],
-  isFresh: false,
+  goodFetches: 0,
   isFetching: false,
   isOffline: false,
 }));
 
 let known: readonly CachedGame[] = [];
-let cacheLoading: Promise<void> | undefined;
+let cacheLoading: Promise<readonly Game[]> | undefined;
 let request: { controller: AbortController; succeeded: Promise<boolean> } | undefined;
 
 export function gameIn({ games }: CatalogueState, gameId: string): Game | undefined {
   return games.find(({ id }) => id === gameId);
 }
 
-export function loadCachedCatalogue(): Promise<void> {
+/** Resolves with the games that the cache held at launch. */
+export function loadCachedCatalogue(): Promise<readonly Game[]> {
   // The cache is only a head start: without it the fetch still brings the games.
-  cacheLoading ??= withTimeout(readCache(), STORAGE_PATIENCE_MS).then(show, () => undefined);
+  cacheLoading ??= withTimeout(readCache(), STORAGE_PATIENCE_MS).then(show, () => []);
   return cacheLoading;
 }
 
@@ -70,7 +71,11 @@ function settle(games: readonly CachedGame[]): boolean {
   // A cache that cannot be written costs nothing while the app is open.
   writeCache(games, known).catch(() => undefined);
   show(games);
-  useCatalogueStore.setState({ isFetching: false, isOffline: false, isFresh: true });
+  useCatalogueStore.setState(({ goodFetches }) => ({
+    isFetching: false,
+    isOffline: false,
+    goodFetches: goodFetches + 1,
+  }));
   return true;
 }
 
@@ -100,9 +105,10 @@ function readEntry(entry: unknown, earlier?: CachedGame): CachedGame | undefined
   }
 }
 
-function show(games: readonly CachedGame[]): void {
+function show(games: readonly CachedGame[]): readonly Game[] {
   const isUnchanged =
     games.length === known.length && games.every((cached) => known.includes(cached));
   known = games;
   if (!isUnchanged) useCatalogueStore.setState({ games: games.map(({ game }) => game) });
+  return useCatalogueStore.getState().games;
 }

@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
+import { watchOtherTabs } from "../services/otherTabs";
 import { loadAds } from "./adStore";
 import {
   fetchOrJoin,
@@ -7,8 +8,11 @@ import {
   refetchCatalogue,
   useCatalogueStore,
 } from "./catalogueStore";
-import { loadSavedState } from "./persistence";
+import { noteKnownBoxes } from "./choices";
+import { loadEntries, storedTexts } from "./storage/entries";
 import { checkEntitlement } from "./subscription";
+
+const RETRY_MS = 15_000;
 
 // Otherwise netinfo probes a third party's server. Our own fetch is the test of reachability.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -16,7 +20,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Resolves when there is something true to show. The fetch and the store check go on behind. */
 export async function launch(): Promise<void> {
   void fetchOrJoin();
-  await Promise.all([loadSavedState(), loadCachedCatalogue()]);
+  const [cached] = await Promise.all([loadCachedCatalogue(), loadEntries()]);
+  const oldChoices = new Map(storedTexts("1/choices/"));
+  cached.filter(({ id }) => oldChoices.has(id)).forEach(noteKnownBoxes);
   void refreshAds();
 }
 
@@ -26,7 +32,7 @@ export async function refreshAds(): Promise<void> {
   await loadAds();
 }
 
-/** Follows the network and the app's return to the foreground. Returns how to stop. */
+/** Follows the network, other tabs and the app's return to the foreground. Returns how to stop. */
 export function watchDevice(): () => void {
   let wasConnected: boolean | null = null;
   const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
@@ -36,16 +42,25 @@ export function watchDevice(): () => void {
     wasConnected = isConnected;
   });
 
+  // A server can come back with no change of network to tell of it.
+  const retries = setInterval(() => {
+    const { isOffline } = useCatalogueStore.getState();
+    if (isOffline && AppState.currentState !== "background") void fetchOrJoin();
+  }, RETRY_MS);
+
+  const stopWatchingTabs = watchOtherTabs(loadEntries);
   const foreground = AppState.addEventListener("change", (state) => {
     if (state !== "active") return;
     // iOS reports no change of network that happened while the app was in the background.
     void NetInfo.refresh();
-    void refreshAds();
-    if (useCatalogueStore.getState().isOffline) void fetchOrJoin();
+    void fetchOrJoin();
+    void loadEntries().then(refreshAds);
   });
 
   return () => {
     stopWatchingNetwork();
+    clearInterval(retries);
+    stopWatchingTabs();
     foreground.remove();
   };
 }

@@ -1,64 +1,93 @@
 import {
   type Draw,
   drawSetup,
+  exclusionsOf,
   type Game,
+  redraw,
+  settingsFor,
   type Setup,
   type SetupResult,
-  settingsFor,
+  type SetupSettings,
+  type Target,
+  withExclusions,
 } from "@randomizer/engine";
-import { create } from "zustand";
 import { countDraw } from "./adStore";
-import { choicesOf, saveResult, useUserStore } from "./userStore";
+import { choicesGiving } from "./choices";
+import { currentOf, type GameRecord } from "./history/record";
+import { change, newId, recordOf, useRecord } from "./history/records";
 
-/** Several steps, so that a double tap on Randomize cannot lose the result before it. */
-const UNDO_DEPTH = 20;
+export function useResult(gameId: string): SetupResult | undefined {
+  return useRecord(gameId, currentOf);
+}
 
-/** Replaced results by game id, oldest first. They last until the app is closed. */
-export const useUndoStore = create(() => ({ replaced: new Map<string, SetupResult[]>() }));
+function stamped(setup: Setup): SetupResult {
+  return { ...setup, id: newId(), createdAt: new Date().toISOString() };
+}
 
 /** Draws with the game's saved choices. A blocked draw keeps the last result and counts no ad. */
 export function randomize(game: Game, seed: number): Draw {
-  const draw = drawSetup(
-    game,
-    settingsFor(game, choicesOf(useUserStore.getState(), game.id)),
-    seed
-  );
+  const draw = drawSetup(game, settingsFor(game, recordOf(game.id).choices), seed);
   if (draw.ok) {
-    replaceResult(draw.setup);
+    const result = stamped(draw.setup);
+    change(game.id, "draw", () => ({ result }));
     void countDraw();
   }
   return draw;
 }
 
-export function replaceResult(setup: Setup): void {
-  const previous = lastResultOf(setup.gameId);
-  if (previous)
-    setReplaced(setup.gameId, [...replacedOf(setup.gameId), previous].slice(-UNDO_DEPTH));
-  const now = new Date();
-  saveResult({ ...setup, id: `${now.getTime()}-${setup.seed}`, createdAt: now.toISOString() });
-}
-
-export function undo(gameId: string): void {
-  const replaced = [...replacedOf(gameId)];
-  const previous = replaced.pop();
-  setReplaced(gameId, replaced);
-  if (previous) saveResult(previous);
+/** Redraws part of the current result. `excludedId` joins the host's exclusions in the same change. */
+export function redrawResult(game: Game, target: Target, excludedId?: string): Draw | undefined {
+  const resultId = recordOf(game.id).currentId;
+  let outcome: Draw | undefined;
+  change(game.id, "redraw", (record) => {
+    const current = currentOf(record);
+    if (current?.id !== resultId) return {};
+    const own = record.choices.excludedComponentIds;
+    const excludedComponentIds = withExclusions(game, own, excludedId ? [excludedId] : [], true);
+    outcome = redraw(game, current, target, excludedComponentIds);
+    if (!outcome.ok) return {};
+    return {
+      result: { ...current, ...outcome.setup },
+      choices: { ...record.choices, excludedComponentIds },
+    };
+  });
+  return outcome;
 }
 
 /** Applies `edit` to the result as it is now, so that fast taps all count. */
-export function editResult(gameId: string, edit: (result: SetupResult) => SetupResult): void {
-  const result = lastResultOf(gameId);
-  if (result) saveResult(edit(result));
+export function editByHand(gameId: string, edit: (result: SetupResult) => SetupResult): void {
+  const resultId = recordOf(gameId).currentId;
+  change(gameId, "handEdit", (record) => {
+    const current = currentOf(record);
+    return current?.id === resultId ? { result: edit(current) } : {};
+  });
 }
 
-export function lastResultOf(gameId: string): SetupResult | undefined {
-  return useUserStore.getState().lastResults.get(gameId);
+/** A setup's settings, with what its redraws excluded. */
+export function settingsOf(setup: Setup): SetupSettings {
+  return { ...setup.settings, excludedComponentIds: exclusionsOf(setup) };
 }
 
-function replacedOf(gameId: string): SetupResult[] {
-  return useUndoStore.getState().replaced.get(gameId) ?? [];
+/** Makes a draw current, and sets the controls to its settings. */
+export function bringBack(game: Game, result: SetupResult): void {
+  const kind = recordOf(game.id).currentId === result.id ? "settings" : "recent";
+  change(game.id, kind, ({ choices, draws }) => ({
+    choices: choicesGiving(game, settingsOf(result), choices),
+    result: draws.find(({ id }) => id === result.id) ?? result,
+  }));
 }
 
-function setReplaced(gameId: string, results: SetupResult[]): void {
-  useUndoStore.setState(({ replaced }) => ({ replaced: new Map(replaced).set(gameId, results) }));
+/** Takes a link's settings, and its setup where that can be shown. */
+export function adoptLink(game: Game, settings: SetupSettings, setup?: Setup): void {
+  const result = setup && stamped(setup);
+  change(game.id, "link", ({ choices }) => ({
+    choices: choicesGiving(game, settings, choices),
+    result,
+  }));
+}
+
+/** Whether the controls hold a link's settings while the result is still the host's own. */
+export function isUnderLinkSettings({ changes, currentId }: GameRecord): boolean {
+  const last = changes.at(-1);
+  return last?.kind === "link" && last.currentId === currentId;
 }

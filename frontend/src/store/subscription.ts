@@ -3,27 +3,47 @@ import { create } from "zustand";
 import { billing } from "../services";
 import { type Entitlement, type Offer, PurchaseCancelled } from "../services/billing";
 import { withTimeout } from "../utils/withTimeout";
-import { useUserStore } from "./userStore";
+import { entitlement, prefer } from "./preferences";
+import { valueOf } from "./storage/entries";
 
 const STORE_PATIENCE_MS = 10_000;
 
-export type BillingOutcome = "purchased" | "restored" | "nothingToRestore" | "cancelled" | "failed";
+export type BillingFailure = "nothingToRestore" | "cancelled" | "failed";
 
-export const useBillingStore = create(() => ({ isBusy: false, isTestMode: billing.isTestMode }));
+interface BillingState {
+  isBusy: boolean;
+  isTestMode: boolean;
+  /** Why the last request changed nothing. It goes when the subscription does change. */
+  failure?: BillingFailure;
+}
+
+export const useBillingStore = create<BillingState>(() => ({
+  isBusy: false,
+  isTestMode: billing.isTestMode,
+}));
 
 /** Rises with every question to the store, so that an older answer cannot undo a newer one. */
 let revision = 0;
 
+export function forgetFailure(): void {
+  useBillingStore.setState({ failure: undefined });
+}
+
+function accept(answer: Entitlement): void {
+  if (answer.adFree !== valueOf(entitlement).adFree) forgetFailure();
+  prefer(entitlement, answer);
+}
+
 export async function checkEntitlement(): Promise<void> {
   const asked = ++revision;
   const answer = await withTimeout(billing.getEntitlement(), STORE_PATIENCE_MS).catch(lastKnown);
-  if (asked === revision) useUserStore.setState({ entitlement: answer });
+  if (asked === revision) accept(answer);
 }
 
 function lastKnown(): Entitlement {
-  const { entitlement } = useUserStore.getState();
-  const hasExpired = entitlement.expiresAt !== null && !isAfter(entitlement.expiresAt, new Date());
-  return hasExpired ? { ...entitlement, adFree: false } : entitlement;
+  const known = valueOf(entitlement);
+  const hasExpired = known.expiresAt !== null && !isAfter(known.expiresAt, new Date());
+  return hasExpired ? { ...known, adFree: false } : known;
 }
 
 export function fetchOffer(): Promise<Offer> {
@@ -31,35 +51,27 @@ export function fetchOffer(): Promise<Offer> {
 }
 
 /** There is no timeout: the user may take as long as they like over the store's own sheet. */
-export function subscribe(): Promise<BillingOutcome | undefined> {
-  return askStore(() => billing.purchase(), "purchased", "failed");
+export function subscribe(): Promise<boolean> {
+  return askStore(() => billing.purchase(), "failed");
 }
 
-export function restorePurchases(): Promise<BillingOutcome | undefined> {
-  return askStore(
-    () => withTimeout(billing.restore(), STORE_PATIENCE_MS),
-    "restored",
-    "nothingToRestore"
-  );
+export function restorePurchases(): Promise<boolean> {
+  return askStore(() => withTimeout(billing.restore(), STORE_PATIENCE_MS), "nothingToRestore");
 }
 
-/** Resolves with nothing when another request is still under way. */
-async function askStore(
-  ask: () => Promise<Entitlement>,
-  granted: BillingOutcome,
-  denied: BillingOutcome
-): Promise<BillingOutcome | undefined> {
-  if (useBillingStore.getState().isBusy) return undefined;
-  useBillingStore.setState({ isBusy: true });
+/** Resolves with whether this request left the user ad-free. One runs at a time. */
+async function askStore(ask: () => Promise<Entitlement>, denial: BillingFailure): Promise<boolean> {
+  if (useBillingStore.getState().isBusy) return false;
+  useBillingStore.setState({ isBusy: true, failure: undefined });
+  let failure: BillingFailure | undefined;
   try {
-    const entitlement = await ask();
-    if (!entitlement.adFree) return denied;
+    const answer = await ask();
     revision++;
-    useUserStore.setState({ entitlement });
-    return granted;
+    accept(answer);
+    if (!answer.adFree) failure = denial;
   } catch (error) {
-    return error instanceof PurchaseCancelled ? "cancelled" : "failed";
-  } finally {
-    useBillingStore.setState({ isBusy: false });
+    failure = error instanceof PurchaseCancelled ? "cancelled" : "failed";
   }
+  useBillingStore.setState({ isBusy: false, failure });
+  return !failure;
 }

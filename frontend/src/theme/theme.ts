@@ -7,14 +7,25 @@ import { type TextVariant, typographyFor } from "./typography";
 /** The least size of anything that can be tapped. */
 export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
+export const HEADER_HEIGHT = 64;
+/** Lists and forms grow no wider than this. */
+export const READING_WIDTH = 640;
+/** From this width, type is larger and a result uses the room. */
+export const TABLET_WIDTH = 700;
+export const TABLET_TYPE_SCALE = 1.15;
+
+export const CENTERED: ViewStyle = { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" };
 
 export interface Theme {
   colors: Palette;
   type: Record<TextVariant, TextStyle>;
 }
 
-export function createTheme(scheme: Scheme, language: Language): Theme {
-  return { colors: palettes[scheme], type: StyleSheet.create(typographyFor(language)) };
+export function createTheme(scheme: Scheme, language: Language, isTablet = false): Theme {
+  return {
+    colors: palettes[scheme],
+    type: StyleSheet.create(typographyFor(language, isTablet ? TABLET_TYPE_SCALE : 1)),
+  };
 }
 
 export const ThemeContext = createContext<Theme>(createTheme("light", "en"));

@@ -8,6 +8,7 @@ const TONES = [
   "text",
   "quiet",
   "primary",
+  "secondary",
   "error",
   "success",
   "onFill",
@@ -31,7 +32,14 @@ export function AppText({
   const { type } = useTheme();
   const tones = useTones();
   const heading = level && { role: "heading" as const, "aria-level": level };
-  return <Text {...heading} {...props} style={[type[variant], tones[tone], style]} />;
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      {...heading}
+      {...props}
+      style={[type[variant], tones[tone], style]}
+    />
+  );
 }
 
 const useTones = themedStyles((colors) =>

@@ -1,49 +1,46 @@
-import { Image } from "expo-image";
-import { memo, type ReactNode, useDeferredValue, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
+import { View } from "react-native";
 import { artUrl } from "../../api/addresses";
 import { themedStyles } from "../../theme/theme";
 import { Icon } from "./Icon";
+import { Picture } from "./Picture";
+
+/** Rises each time that the server is reached. Pictures that failed then try again. */
+export const ReachedServerContext = createContext(0);
 
 interface Props {
   path?: string;
-  size?: "small" | "medium" | "large";
+  size?: number;
 }
 
 /** A cover or emblem. Its name always stands beside it, so it has no label of its own. */
-export const Artwork = memo(function Artwork({ path, size = "medium" }: Props): ReactNode {
-  const styles = useStyles();
+export function Artwork({ path, size = 44 }: Props): ReactNode {
   const [failedPath, setFailedPath] = useState<string>();
-  // Pictures cost more to mount than everything around them, so words get the first frame.
-  const isDue = useDeferredValue(path, "") === path;
+  if (!path || path === failedPath) {
+    return <Placeholder size={size} onRetry={() => setFailedPath(undefined)} />;
+  }
+  return <Picture url={artUrl(path)} size={size} onError={() => setFailedPath(path)} />;
+}
 
+function Placeholder({ size, onRetry }: { size: number; onRetry: () => void }): ReactNode {
+  const styles = useStyles();
+  const timesReached = useContext(ReachedServerContext);
+  const [timesAtFailure] = useState(timesReached);
+  useEffect(() => {
+    if (timesReached > timesAtFailure) onRetry();
+  }, [timesReached, timesAtFailure, onRetry]);
   return (
-    <View style={[styles.frame, styles[size]]}>
-      {!path || path === failedPath ? (
-        <Icon name="casino" tone="outline" size={20} />
-      ) : (
-        isDue && (
-          <Image
-            key={path}
-            source={artUrl(path)}
-            accessibilityLabel=""
-            style={StyleSheet.absoluteFill}
-            onError={() => setFailedPath(path)}
-          />
-        )
-      )}
+    <View style={[styles.frame, { width: size, height: size }]}>
+      <Icon name="casino" tone="outline" size={20} />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   frame: {
     alignItems: "center",
     justifyContent: "center",
-    overflow: "hidden",
+    borderRadius: 10,
     backgroundColor: colors.inset,
   },
-  small: { width: 28, height: 28, borderRadius: 7 },
-  medium: { width: 44, height: 44, borderRadius: 10 },
-  large: { width: 60, height: 60, borderRadius: 16 },
 }));

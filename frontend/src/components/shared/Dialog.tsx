@@ -1,26 +1,21 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
+import { Overlay } from "./Overlay";
 
 interface Props {
   title: string;
   body: string;
   onClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. */
-export function Dialog({ title, body, onClose, children }: Props): ReactNode {
+export function Dialog({ title, body, onClose, onShow, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose} onShow={onShow}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.center} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
@@ -34,7 +29,7 @@ export function Dialog({ title, body, onClose, children }: Props): ReactNode {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
-import { useTheme } from "../../theme/theme";
+import { CENTERED, useTheme } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { useAnnouncement } from "./useAnnouncement";
@@ -40,7 +40,7 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: "center", gap: 12, padding: 32 },
+  page: { ...CENTERED, flexGrow: 1, justifyContent: "center", gap: 12, padding: 32 },
   message: { alignItems: "center", gap: 12, marginBottom: 12 },
   text: { alignSelf: "stretch", textAlign: "center" },
 });

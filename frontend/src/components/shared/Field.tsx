@@ -1,8 +1,12 @@
-import type { ReactNode } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { TextInput, type TextInputInstance, type TextInputProps } from "react-native";
 import { themedStyles, useTheme } from "../../theme/theme";
 
-export function Field({ label, style, ...props }: TextInputProps & { label: string }): ReactNode {
+export function Field({
+  label,
+  style,
+  ...props
+}: TextInputProps & { label: string; ref?: Ref<TextInputInstance> }): ReactNode {
   const { colors, type } = useTheme();
   const styles = useStyles();
   const { fontFamily, fontSize } = type.body;

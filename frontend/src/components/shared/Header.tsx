@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles, TOUCH_SIZE } from "../../theme/theme";
+import { HEADER_HEIGHT, themedStyles, TOUCH_SIZE } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
@@ -17,7 +17,10 @@ export function Header({ title, onBack, action }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View role="banner" style={[styles.header, { paddingTop: top, minHeight: 64 + top }]}>
+    <View
+      role="banner"
+      style={[styles.header, { paddingTop: top, minHeight: HEADER_HEIGHT + top }]}
+    >
       <View style={styles.slot}>
         {onBack && <IconButton icon="arrow-back" label={t("app.back")} onPress={onBack} />}
       </View>

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
-import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
 import { TextButton } from "./TextButton";
 import { useAnnouncement } from "./useAnnouncement";
 
-interface NoticeAction {
+export interface Action {
   label: string;
   onPress: () => void;
 }
@@ -14,25 +15,31 @@ interface NoticeAction {
 interface Props {
   text: string;
   hint?: string;
-  action?: NoticeAction;
+  action?: Action;
+  /** Worth knowing, where otherwise something is wrong. */
+  isMild?: boolean;
+  onDismiss?: () => void;
 }
 
-/** Something that is wrong, announced as it appears, with the way to put it right. */
-export function Notice({ text, hint, action }: Props): ReactNode {
+/** A word on the present state, announced as it appears, with the way to put it right. */
+export function Notice({ text, hint, action, isMild, onDismiss }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   useAnnouncement(text);
   return (
-    <View role="alert" style={styles.notice}>
-      <Icon name="error-outline" tone="error" size={20} />
-      <View style={styles.words}>
-        <AppText variant="strong">{text}</AppText>
-        {hint && (
-          <AppText variant="detail" tone="quiet">
+    <View role={isMild ? "status" : "alert"} style={[styles.notice, isMild && styles.mild]}>
+      <View style={[styles.words, text.includes("\n") && styles.lines]}>
+        <AppText variant="label">{text}</AppText>
+        {Boolean(hint) && (
+          <AppText variant="caption" tone="quiet">
             {hint}
           </AppText>
         )}
-        {action && <TextButton {...action} style={styles.action} />}
       </View>
+      {action && <TextButton {...action} />}
+      {onDismiss && (
+        <IconButton icon="close" tone="quiet" label={t("app.dismiss")} onPress={onDismiss} />
+      )}
     </View>
   );
 }
@@ -40,13 +47,16 @@ export function Notice({ text, hint, action }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   notice: {
     flexDirection: "row",
-    gap: 8,
-    padding: 12,
-    borderRadius: 16,
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingHorizontal: 4,
+    borderRadius: 12,
     borderWidth: 1,
+    borderLeftWidth: 4,
     borderColor: colors.error,
     backgroundColor: colors.raised,
   },
-  words: { flex: 1, alignItems: "flex-start" },
-  action: { marginLeft: -8, marginBottom: -10 },
+  lines: { flexBasis: "100%" },
+  mild: { borderColor: colors.secondary },
+  words: { flexGrow: 1, flexBasis: 180, gap: 2, padding: 8 },
 }));

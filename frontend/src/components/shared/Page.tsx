@@ -1,14 +1,9 @@
-import type { ReactNode, Ref } from "react";
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  type ScrollViewProps,
-  StyleSheet,
-} from "react-native";
-import { GUTTER } from "../../theme/theme";
+import type { ReactNode } from "react";
+import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { CENTERED, GUTTER } from "../../theme/theme";
 
 /** A screen's scrolling body. It takes focus, so that a keyboard can scroll plain text too. */
-export function Page(props: ScrollViewProps & { ref?: Ref<ScrollViewInstance> }): ReactNode {
+export function Page(props: ScrollViewProps): ReactNode {
   return (
     <ScrollView
       tabIndex={0}
@@ -20,5 +15,5 @@ export function Page(props: ScrollViewProps & { ref?: Ref<ScrollViewInstance> })
 }
 
 const styles = StyleSheet.create({
-  page: { gap: GUTTER, padding: GUTTER },
+  page: { ...CENTERED, gap: GUTTER, padding: GUTTER },
 });

@@ -4,7 +4,7 @@ import { themedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { Tappable } from "./Tappable";
 
-interface Props<T extends string> {
+interface Props<T> {
   label: string;
   options: readonly T[];
   labelOf: (option: T) => string;
@@ -12,19 +12,13 @@ interface Props<T extends string> {
   onSelect: (option: T) => void;
 }
 
-export function Segmented<T extends string>({
-  label,
-  options,
-  labelOf,
-  selected,
-  onSelect,
-}: Props<T>): ReactNode {
+export function Segmented<T>({ label, options, labelOf, selected, onSelect }: Props<T>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Tappable
-          key={option}
+          key={index}
           role="radio"
           aria-checked={option === selected}
           onPress={() => onSelect(option)}

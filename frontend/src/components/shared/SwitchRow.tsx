@@ -8,14 +8,16 @@ interface Props {
   label: string;
   hint?: string;
   isOn: boolean;
+  /** It has no effect for now, whichever way it is set. */
+  isIdle?: boolean;
   onToggle: () => void;
 }
 
-export function SwitchRow({ isOn, onToggle, ...words }: Props): ReactNode {
+export function SwitchRow({ isOn, isIdle, onToggle, ...words }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Row {...words} role="switch" aria-checked={isOn} onPress={onToggle}>
-      <View style={[styles.track, isOn && styles.trackOn]}>
+      <View style={[styles.track, isOn && styles.trackOn, isIdle && styles.idle]}>
         <View style={[styles.thumb, isOn && styles.thumbOn]}>
           {isOn && <Icon name="check" tone="primary" size={16} />}
         </View>
@@ -46,5 +48,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 11,
     backgroundColor: colors.outline,
   },
+  idle: { opacity: 0.35 },
   thumbOn: { backgroundColor: colors.raised },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import {
   Platform,
   Pressable,
@@ -8,31 +8,36 @@ import {
   type ViewStyle,
 } from "react-native";
 import { TOUCH_SIZE } from "../../theme/theme";
+import { isStrayTap } from "./strayTaps";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: ViewStyle;
+  /** Says which control this is, where one view may stand for another from tap to tap. */
+  controlId?: string;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed. */
 export function Tappable({
   role = "button",
   style,
-  pressedStyle = styles.pressed,
+  pressedStyle,
+  controlId,
   onPress,
   ...props
 }: TappableProps): ReactNode {
+  const ownId = useId();
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(controlId ?? ownId, event) || onPress()}
       {...(Platform.OS === "web" && role !== "button" && pressOnSpace(onPress))}
       {...props}
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && pressedStyle,
+        pressed && (pressedStyle ?? styles.pressed),
         props.disabled && styles.disabled,
       ]}
     />

@@ -1,5 +1,5 @@
 import { builtInGame } from "../../__tests__/builtInGame";
-import { after, pass, restart } from "./restart";
+import { after, never, pass, restart } from "./restart";
 
 jest.useFakeTimers();
 
@@ -36,6 +36,26 @@ test("a reply that trickles on is abandoned at 10 s", async () => {
   expect(app.useCatalogueStore.getState().isFetching).toBe(true);
   await pass(1);
   expect(await outcome).toBe(false);
+});
+
+test("a reply past 10 MB is abandoned as it arrives, although Android reports no progress", async () => {
+  const app = restart();
+  const get = jest.spyOn(app.axios, "get").mockImplementation(never);
+  void app.fetchOrJoin();
+  const [, { signal, onDownloadProgress }] = get.mock.lastCall;
+  onDownloadProgress({
+    loaded: 0,
+    event: { target: { responseText: " ".repeat(10 * 2 ** 20 + 1) } },
+  });
+  expect(signal.aborted).toBe(true);
+});
+
+test("a cache that never answers does not hold back the catalogue", async () => {
+  const app = restart();
+  app.storage.getAllKeys.mockImplementation(never);
+  jest.spyOn(app.axios, "get").mockResolvedValue(replyWith(scythe));
+  const [succeeded] = await Promise.all([app.fetchOrJoin(), pass(3000)]);
+  expect(succeeded).toBe(true);
 });
 
 test("a huge catalogue is shown whole, but leaves room in storage for the user's state", async () => {

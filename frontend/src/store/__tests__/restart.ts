@@ -11,10 +11,13 @@ export function restart(stored = {}) {
     ...jest.requireActual("../../services/local/pretendStore"),
     ...jest.requireActual("../adStore"),
     ...jest.requireActual("../catalogueStore"),
-    ...jest.requireActual("../persistence"),
+    ...jest.requireActual("../choices"),
+    ...jest.requireActual("../history/record"),
+    ...jest.requireActual("../history/records"),
+    ...jest.requireActual("../preferences"),
+    ...jest.requireActual("../storage/entries"),
     ...jest.requireActual("../results"),
     ...jest.requireActual("../subscription"),
-    ...jest.requireActual("../userStore"),
   };
 }
 
@@ -22,3 +25,12 @@ export const never = () => new Promise(() => {});
 export const pass = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
 export const after = (milliseconds, value?) =>
   new Promise((resolve) => setTimeout(resolve, milliseconds, value));
+
+export async function opened(stored = {}) {
+  const app = restart(stored);
+  await app.loadEntries();
+  return app;
+}
+
+export const textsOf = (state) =>
+  Object.fromEntries(Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]));

@@ -4,11 +4,11 @@ import { after, never, pass, restart } from "./restart";
 jest.useFakeTimers();
 
 const DAY = 24 * 60 * 60 * 1000;
-const isAdFree = (app) => app.useUserStore.getState().entitlement.adFree;
+const isAdFree = (app) => app.valueOf(app.entitlement).adFree;
 
 async function started() {
   const app = restart();
-  await app.loadSavedState();
+  await app.loadEntries();
   return app;
 }
 
@@ -33,7 +33,7 @@ test("the subscription renews by itself", async () => {
   await app.subscribe();
   await pass(100 * DAY);
   await app.checkEntitlement();
-  expect(Date.parse(app.useUserStore.getState().entitlement.expiresAt)).toBeGreaterThan(Date.now());
+  expect(Date.parse(app.valueOf(app.entitlement).expiresAt)).toBeGreaterThan(Date.now());
 });
 
 test("a slow check cannot undo a newer purchase", async () => {
@@ -47,7 +47,7 @@ test("a slow check cannot undo a newer purchase", async () => {
 test("a double tap buys once", async () => {
   const app = await started();
   const purchase = jest.spyOn(app.billing, "purchase");
-  expect(await Promise.all([app.subscribe(), app.subscribe()])).toEqual(["purchased", undefined]);
+  expect(await Promise.all([app.subscribe(), app.subscribe()])).toEqual([true, false]);
   expect(purchase).toHaveBeenCalledTimes(1);
 });
 
@@ -55,12 +55,25 @@ test("the result is saved before the interstitial, and the count resets even if 
   const app = await started();
   const seedsSavedAtAds = [];
   jest.spyOn(app.ads, "showInterstitial").mockImplementation(async () => {
-    seedsSavedAtAds.push(JSON.parse(app.stored["state/1/result/scythe"]).seed);
+    seedsSavedAtAds.push(JSON.parse(app.stored["state/2/game/scythe"]).draws.at(-1).seed);
     throw new Error("No ad");
   });
   for (let seed = 1; seed <= 11; seed++) {
     app.randomize(builtInGame("scythe"), seed);
-    await pass();
+    await pass(10);
   }
   expect(seedsSavedAtAds).toEqual([5, 10]);
+});
+
+test("the word that nothing was found goes with a purchase, and never stands beside Ad-free", async () => {
+  const app = await started();
+  const state = () => [isAdFree(app), app.useBillingStore.getState().failure];
+  await app.restorePurchases();
+  expect(state()).toEqual([false, "nothingToRestore"]);
+  await app.billing.purchase();
+  await app.checkEntitlement();
+  expect(state()).toEqual([true, undefined]);
+  await app.updatePretendStore({ paidUntil: null });
+  await app.restorePurchases();
+  expect(state()).toEqual([false, "nothingToRestore"]);
 });

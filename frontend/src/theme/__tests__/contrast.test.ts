@@ -1,4 +1,4 @@
-import { planetColors, shipMarkers } from "../boardColors";
+import { planetColors, shipMarkers } from "../../games/gaia-project/colors";
 import { palettes } from "../palettes";
 
 function luminance(color) {

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
-import { searchGames } from "../searchGames";
+import { builtInGame } from "../../__tests__/builtInGame";
+import { searchGames } from "../search";
 import { parseSeed } from "../seeds";
 
 const games = [
@@ -7,7 +8,7 @@ const games = [
   { id: "dune", title: "Dune: Imperium", titleKo: "듄: 임페리움", aliases: [] },
   { id: "scythe", title: "Scythe", titleKo: "사이드", aliases: ["사이쓰"] },
   { id: "orleans", title: "Orléans", titleKo: "", aliases: [] },
-];
+].map((game) => ({ ...game, expansions: [] }));
 
 test.each([
   [
@@ -68,4 +69,18 @@ test.each([
 
 test.each(["", "abc", "-1", "1.5", "1e3", "0x10", "4294967296"])("%p is no seed", (text) => {
   expect(parseSeed(text)).toBeUndefined();
+});
+
+test.each([
+  ["gaia-project", ["Gǎia", "lost fleet", "project gaia", "잃어버린 함대", "gaia fleet"]],
+  ["scythe", ["Șcythe", "fenris"]],
+  ["lost-ruins-of-arnak", ["lost arnak", "the lost ruins of arnak", "arnak lost", "유적 아르낙"]],
+  ["age-of-innovation", ["AoI"]],
+])("search finds %p by words in any order, accents, expansions and short names", (id, queries) => {
+  const catalogue = ["age-of-innovation", "gaia-project", "lost-ruins-of-arnak", "scythe"].map(
+    builtInGame
+  );
+  for (const query of queries) {
+    expect([query, searchGames(catalogue, query).map((game) => game.id)]).toEqual([query, [id]]);
+  }
 });

@@ -22,7 +22,17 @@ export interface NumberedTile extends MapTile {
   numberHex: Hex;
 }
 
-export type PlacedSector = NumberedTile & Pick<Placement, "position" | "rotation">;
+export interface PlacedSector extends NumberedTile, Pick<Placement, "position" | "rotation"> {
+  /** A hex with no planet toward the tile's top, on which a drawing can mark it. */
+  topHex: Hex;
+}
+
+/** Every face has one of these free: above its number, at its tip, or beside the tip. */
+const TOP_HEXES: readonly Hex[] = [
+  [0, -1],
+  [0, -2],
+  [1, -2],
+];
 
 export interface Interspace extends MapTile {
   hex: Hex;
@@ -63,15 +73,20 @@ export function describeMap(setup: Setup): MapDescription {
 }
 
 function describeSector({ sectorId, position, rotation }: Placement, center: Hex): PlacedSector {
+  const face = SECTOR_FACES.get(sectorId) ?? [];
+  const top = TOP_HEXES.find(
+    ([q, r]) => !face.some((planet) => planet[0] === q && planet[1] === r)
+  );
   return {
     id: sectorId,
     number: printedNumber(sectorId),
     isOutlined: sectorId.endsWith("-outlined"),
     numberHex: center,
+    topHex: shifted(center, turned(top ?? [0, 0], rotation)),
     position,
     rotation,
     hexes: SECTOR_HEXES.map((hex) => shifted(center, hex)),
-    planets: (SECTOR_FACES.get(sectorId) ?? []).map(([q, r, type]) => ({
+    planets: face.map(([q, r, type]) => ({
       hex: shifted(center, turned([q, r], rotation)),
       type,
     })),

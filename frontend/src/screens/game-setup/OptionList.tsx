@@ -1,0 +1,73 @@
+import { type Game, optionsInPlay, type SetupSettings } from "@randomizer/engine";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../components/shared/AppText";
+import { Icon } from "../../components/shared/Icon";
+import { Row } from "../../components/shared/Row";
+import { Segmented } from "../../components/shared/Segmented";
+import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { setOption } from "../../store/choices";
+import { GUTTER, themedStyles } from "../../theme/theme";
+
+interface Props {
+  game: Game;
+  settings: SetupSettings;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/** The options that apply, folded under one row. */
+export function OptionList({ game, settings, isOpen, onOpenChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const words = useCatalogueWords();
+  const styles = useStyles();
+  const options = optionsInPlay(game, settings);
+  if (options.length === 0) return null;
+  const chosen = options.filter(({ isDefault }) => !isDefault);
+  return (
+    <>
+      <Row
+        label={t("setup.options")}
+        hint={
+          isOpen
+            ? ""
+            : chosen
+                .map(({ option, value }) => `${words.name(option)}: ${words.name(value)}`)
+                .join(" · ")
+        }
+        aria-expanded={isOpen}
+        onPress={() => onOpenChange(!isOpen)}
+      >
+        <Icon name={isOpen ? "expand-less" : "expand-more"} tone="quiet" />
+      </Row>
+      {isOpen && (
+        <View style={styles.options}>
+          {options.map(({ option, value }) => (
+            <View key={option.id} style={styles.option}>
+              <AppText variant="detail">{words.name(option)}</AppText>
+              <Segmented
+                label={words.name(option)}
+                options={option.values}
+                labelOf={words.name}
+                selected={value}
+                onSelect={({ id }) => setOption(game, option.id, id)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  options: {
+    gap: 12,
+    padding: GUTTER,
+    paddingTop: 12,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  option: { gap: 4 },
+}));

@@ -1,0 +1,60 @@
+import { canDraw, type Game } from "@randomizer/engine";
+import { type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { AppText } from "../../components/shared/AppText";
+import { Artwork } from "../../components/shared/Artwork";
+import { Card } from "../../components/shared/Card";
+import { Tappable } from "../../components/shared/Tappable";
+import { FavoriteButton } from "../../components/shared/FavoriteButton";
+import { toast } from "../../store/messages";
+import { favorite, prefer } from "../../store/preferences";
+
+interface Props {
+  game: Game;
+  isFavorite: boolean;
+  onOpen: (gameId: string) => void;
+}
+
+export function GameRow({ game, isFavorite, onOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const title = useCatalogueWords().title(game);
+  const { id, minPlayers: min, maxPlayers: max } = game;
+  const players =
+    min === max ? t("setup.playerCount", { count: min }) : t("home.playerRange", { min, max });
+
+  // The row moves, often out of view, so the message says where to.
+  function toggleFavorite(): void {
+    prefer(favorite(id), !isFavorite);
+    toast(t(isFavorite ? "home.unstarred" : "home.starred", { title }));
+  }
+
+  return (
+    <Card striped style={styles.card}>
+      <Tappable testID={`game-${id}`} onPress={() => onOpen(id)} style={styles.game}>
+        <Artwork path={game.coverUrl} size={60} />
+        <View style={styles.words}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="detail" tone="quiet">
+            {canDraw(game) ? players : t("game.needsUpdate")}
+          </AppText>
+        </View>
+      </Tappable>
+      <FavoriteButton title={title} isFavorite={isFavorite} onToggle={toggleFavorite} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: 12, flexDirection: "row", paddingRight: 8 },
+  game: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    padding: 12,
+    paddingRight: 0,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "../../components/shared/EmptyState";
+import { Pill } from "../../components/shared/Pill";
+import type { ScreenProps } from "../../navigation/routes";
+import { Screen } from "../../navigation/Screen";
+
+export function NotFoundScreen({ navigation }: ScreenProps<"NotFound">): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("app.name")}>
+      <EmptyState icon="explore-off" title={t("app.notFound")} hint={t("app.notFoundHint")}>
+        <Pill main label={t("app.home")} onPress={() => navigation.popTo("Home")} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/shared/AppText";
+import { Card } from "../../components/shared/Card";
+import { Icon } from "../../components/shared/Icon";
+import { Notice } from "../../components/shared/Notice";
+import { Page } from "../../components/shared/Page";
+import { Pill } from "../../components/shared/Pill";
+import { StoreLinks } from "../../components/shared/StoreLinks";
+import { SubscriptionStatus } from "../../components/shared/SubscriptionStatus";
+import type { ScreenProps } from "../../navigation/routes";
+import { Screen } from "../../navigation/Screen";
+import { useBilling } from "../../navigation/useBilling";
+import type { Offer } from "../../services/billing";
+import { entitlement } from "../../store/preferences";
+import { useEntry } from "../../store/storage/entries";
+import { fetchOffer, useBillingStore } from "../../store/subscription";
+
+export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactNode {
+  const { t } = useTranslation();
+  const { isBusy, isTestMode } = useBillingStore();
+  const status = useEntry(entitlement);
+  const { buy, restore, failure } = useBilling();
+  const [offer, setOffer] = useState<Offer | "loading" | "failed">("loading");
+  useEffect(() => {
+    if (offer === "loading") fetchOffer().then(setOffer, () => setOffer("failed"));
+  }, [offer]);
+
+  return (
+    <Screen title={t("billing.title")}>
+      <Page>
+        <Card striped style={styles.offer}>
+          <Icon name="do-not-disturb-on" tone="primary" size={48} />
+          <AppText style={styles.line}>{t("billing.pitch")}</AppText>
+          {offer === "loading" && <AppText tone="quiet">{t("billing.loadingOffer")}</AppText>}
+          {typeof offer === "object" && (
+            <AppText variant="title" style={styles.line}>
+              {offer.price} / {t("billing.period")}
+            </AppText>
+          )}
+          <AppText variant="detail" tone="quiet" style={styles.line}>
+            {t("billing.renews")}
+          </AppText>
+          {isTestMode && (
+            <AppText variant="strong" tone="primary" style={styles.line}>
+              {t("billing.testMode")}
+            </AppText>
+          )}
+          {status.adFree && <SubscriptionStatus {...status} />}
+        </Card>
+        {offer === "failed" && (
+          <Notice
+            text={t("billing.noOffer")}
+            action={{ label: t("app.retry"), onPress: () => setOffer("loading") }}
+          />
+        )}
+        {failure && <Notice text={failure} />}
+        <Pill
+          main
+          label={t("billing.subscribe")}
+          busy={isBusy}
+          disabled={status.adFree || typeof offer === "string"}
+          onPress={buy}
+        />
+        <Pill label={t("billing.restore")} onPress={restore} />
+        <Pill label={t("app.close")} onPress={navigation.goBack} />
+        <StoreLinks />
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { alignItems: "center", gap: 12, padding: 24 },
+  line: { alignSelf: "stretch", textAlign: "center" },
+});

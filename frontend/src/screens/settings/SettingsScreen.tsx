@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../../components/shared/AppText";
+import { Notice } from "../../components/shared/Notice";
+import { Page } from "../../components/shared/Page";
+import { Pill } from "../../components/shared/Pill";
+import { Segmented } from "../../components/shared/Segmented";
+import { StoreLinks } from "../../components/shared/StoreLinks";
+import { SubscriptionStatus } from "../../components/shared/SubscriptionStatus";
+import type { ScreenProps } from "../../navigation/routes";
+import { Screen } from "../../navigation/Screen";
+import { useBilling } from "../../navigation/useBilling";
+import {
+  entitlement,
+  language,
+  LANGUAGE_CHOICES,
+  prefer,
+  theme,
+  THEME_CHOICES,
+} from "../../store/preferences";
+import { useEntry } from "../../store/storage/entries";
+import { SettingsGroup } from "./SettingsGroup";
+import { TestControls } from "./test-controls";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
+  const { t } = useTranslation();
+  const chosenLanguage = useEntry(language);
+  const chosenTheme = useEntry(theme);
+  const status = useEntry(entitlement);
+  const { restore, failure } = useBilling();
+
+  return (
+    <Screen title={t("settings.title")}>
+      <Page>
+        <SettingsGroup title={t("settings.language")}>
+          <Segmented
+            label={t("settings.language")}
+            options={LANGUAGE_CHOICES}
+            labelOf={(option) => t(`settings.${option}`)}
+            selected={chosenLanguage}
+            onSelect={(option) => prefer(language, option)}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={t("settings.theme")}>
+          <Segmented
+            label={t("settings.theme")}
+            options={THEME_CHOICES}
+            labelOf={(option) => t(`settings.${option}`)}
+            selected={chosenTheme}
+            onSelect={(option) => prefer(theme, option)}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={t("billing.subscription")}>
+          <SubscriptionStatus {...status} />
+          {!status.adFree && (
+            <Pill
+              main
+              label={t("billing.subscribe")}
+              onPress={() => navigation.navigate("Paywall")}
+            />
+          )}
+          <Pill label={t("billing.restorePurchases")} onPress={restore} />
+          {failure && <Notice text={failure} />}
+          <StoreLinks />
+        </SettingsGroup>
+        <SettingsGroup title={t("settings.about")}>
+          <AppText variant="detail">{t("settings.fanTool")}</AppText>
+          <AppText variant="detail" tone="quiet">
+            {t("settings.credits")}
+          </AppText>
+        </SettingsGroup>
+        {TestControls && <TestControls />}
+      </Page>
+    </Screen>
+  );
+}
