@@ -27,11 +27,11 @@ test("2. a starred game comes first, also after a restart, and is two taps from 
   app,
 }) => {
   await page.goto("/");
-  await app.star("Scythe").click();
+  await app.press(app.star("Scythe"));
   await expect(app.games.first()).toContainText("Scythe");
   await page.reload();
   await expect(app.games.first()).toContainText("Scythe");
-  await app.games.first().click();
+  await app.press(app.games.first());
   await app.randomize();
   await expect(app.byId("seat-1")).toBeInViewport();
 });
@@ -44,7 +44,7 @@ test("3. three players get three different factions, with all expansions on", as
   await expect(app.switch("The Lost Fleet")).toBeChecked();
   await app.setPlayers(3);
   await app.randomize();
-  const factions = app.byId("section-seats").getByTestId("piece");
+  const factions = app.byId("seats").getByTestId(/^piece-/);
   await expect(factions).toHaveCount(3);
   expect(new Set(await factions.allTextContents()).size).toBe(3);
 });
@@ -56,16 +56,17 @@ test("4. two factions for three players block the draw and keep the last result"
   await page.goto("/game/gaia-project");
   await app.setPlayers(3);
   await app.randomize();
-  const before = await app.stored("result/gaia-project");
+  const before = await app.result("gaia-project");
   await app.exclude(gaiaFactions.slice(2));
   await app.tap("Randomize");
   await expect(page.getByRole("alert")).toContainText("Not enough factions left: need 3, have 2");
   await expect(app.byId("exclusion-count")).toHaveText("16");
-  expect([await app.stored("result/gaia-project"), await app.stored("randomizeCount")]).toEqual([
+  expect([await app.result("gaia-project"), await app.stored("randomizeCount")]).toEqual([
     before,
     1,
   ]);
   await app.tap("Edit exclusions");
+  await expect(app.byId("exclude-terrans")).toBeInViewport();
   await app.tap("Reset");
   await expect(page.getByRole("alert")).toHaveCount(0);
 });
@@ -96,9 +97,9 @@ for (const hasLostFleet of [true, false]) {
   test(`6. two taps turn a sector 120°, and it stays so, ${variant}`, async ({ page, app }) => {
     await openGaia(app);
     await app.randomize();
-    const { rotation } = (await app.stored("result/gaia-project")).mapLayout[4];
+    const { rotation } = (await app.result("gaia-project")).mapLayout[4];
     const turned = new RegExp(`turned ${((rotation + 2) % 6) * 60}°`);
-    await app.byId("sector-4").dblclick();
+    await app.doubleTap(app.byId("sector-4"));
     await expect(app.byId("sector-4")).toHaveAccessibleName(turned);
     await app.back();
     await page.reload();
@@ -114,17 +115,19 @@ test("7. Arnak shows temple, resources, sites and leaders for three, and no site
   await page.goto("/game/lost-ruins-of-arnak");
   await app.setPlayers(3);
   await app.randomize();
-  await expect(app.byId("section-templeSide")).toContainText(/\w+ Temple/);
-  await expect(app.byId("section-campSite").getByTestId("piece")).toHaveCount(3);
+  await app.showAll();
+  await expect(app.pieces("templeSide")).toContainText(/\w+ Temple/);
+  await expect(app.pieces("campSite")).toHaveCount(3);
   const leaders = [];
+  const { turnOrder } = await app.result("lost-ruins-of-arnak");
   for (const [index, resources] of [
     "2 coins",
     "1 coin, 1 compass",
     "2 coins, 1 compass",
   ].entries()) {
     const [first, ...rest] = await app
-      .byId(`seat-${index + 1}`)
-      .getByTestId("piece")
+      .byId(`seat-${turnOrder[index]}`)
+      .getByTestId(/^piece-/)
       .allTextContents();
     expect([first, rest.length]).toEqual([resources, 2]);
     leaders.push(...rest);
@@ -134,7 +137,7 @@ test("7. Arnak shows temple, resources, sites and leaders for three, and no site
   await app.setPlayers(4);
   await app.randomize();
   await expect(app.byId("seat-4")).toBeVisible();
-  await expect(app.byId("section-campSite")).toHaveCount(0);
+  await expect(app.pieces("campSite")).toHaveCount(0);
 });
 
 test("8. a link gives the same setup on a phone with other settings and the other language", async ({
@@ -146,36 +149,36 @@ test("8. a link gives the same setup on a phone with other settings and the othe
   await app.setPlayers(4);
   await app.exclude(["xenos"]);
   await app.randomize();
-  await app.byId("sector-2").click();
+  await app.press(app.byId("sector-2"));
   await app.setPlayers(2);
   const link = await app.share();
-  const { id, createdAt, ...sent } = await app.stored("result/gaia-project");
+  const { id, createdAt, ...sent } = await app.result("gaia-project");
 
   const friend = new App(await browser.newPage({ locale: "ko-KR" }), ko);
   await friend.page.goto("/game/gaia-project");
-  await friend.switch("잃어버린 함대").click();
+  await friend.press(friend.switch("잃어버린 함대"));
   await friend.exclude([
     gaiaFactions
       .slice(0, 14)
       .find((faction) => sent.seats.some(({ componentIds }) => componentIds[0] === faction)),
   ]);
-  const ownChoices = await friend.stored("choices/gaia-project");
+  const ownChoices = await friend.choices("gaia-project");
   await friend.page.goto(link);
 
   expect(await friend.picture()).toEqual(await app.picture());
   await expect(friend.text("4인 · 잃어버린 함대 · 1개 제외")).toBeVisible();
   await expect(friend.text("제외: 제노스")).toBeVisible();
-  await expect(friend.page.getByRole("button", { name: /섹터/ })).toHaveCount(0);
-  expect(await friend.stored("choices/gaia-project")).toEqual(ownChoices);
-  expect([
-    await friend.stored("result/gaia-project"),
-    await friend.stored("randomizeCount"),
-  ]).toEqual([null, null]);
+  await expect(friend.page.getByRole("button", { name: /번째 위치|다시 뽑기/ })).toHaveCount(0);
+  expect(await friend.choices("gaia-project")).toEqual(ownChoices);
+  expect([await friend.result("gaia-project"), await friend.stored("randomizeCount")]).toEqual([
+    null,
+    null,
+  ]);
 
   await friend.tap("셋업에서 열기");
   await friend.tap("바꾸기");
   await expect(friend.byId("player-count")).toHaveText("4");
-  expect(await friend.stored("result/gaia-project")).toEqual({
+  expect(await friend.result("gaia-project")).toEqual({
     ...sent,
     id: expect.not.stringMatching(id),
     createdAt: expect.not.stringMatching(createdAt),
@@ -190,7 +193,7 @@ test("9. a link from before a data change says so, and Open in setup takes its s
 }) => {
   await page.goto("/game/scythe");
   await app.setPlayers(4);
-  await app.switch("The Wind Gambit").click();
+  await app.press(app.switch("The Wind Gambit"));
   await app.randomize();
   const { pathname } = new URL(await app.share());
 
@@ -232,7 +235,7 @@ test("11. a subscriber sees no ads, and Restore brings that back after a reinsta
   await page.goto("/settings");
   await app.tap("Subscribe");
   await expect(app.text("$0.99 / 1 month")).toBeVisible();
-  await app.button("Subscribe").dblclick();
+  await app.doubleTap(app.button("Subscribe"));
   await expect(app.text("Ad-free until")).toBeVisible();
   await expect(app.banner).toHaveCount(0);
 
@@ -256,14 +259,14 @@ test("12. Korean and dark apply everywhere, and offline the saved things show bu
   app,
 }) => {
   await page.goto("/");
-  await app.star("Scythe").click();
+  await app.press(app.star("Scythe"));
   await app.openGame("scythe");
   await app.randomize();
-  const { seed } = await app.stored("result/scythe");
+  const { seed } = await app.result("scythe");
   await app.back();
   await app.tap("Settings");
-  await page.getByRole("radio", { name: "Dark" }).click();
-  await page.getByRole("radio", { name: "한국어" }).click();
+  await app.press(page.getByRole("radio", { name: "Dark" }));
+  await app.press(page.getByRole("radio", { name: "한국어" }));
   app.strings = ko;
   const expectTitle = async (title) => {
     await expect(page.getByRole("heading", { level: 1 })).toHaveText(title);

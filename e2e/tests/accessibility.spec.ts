@@ -1,22 +1,28 @@
 import AxeBuilder from "@axe-core/playwright";
+import { drawSetup, encodeShare, settingsFor } from "@randomizer/engine";
 import en from "../../frontend/src/i18n/en.json" with { type: "json" };
 import ko from "../../frontend/src/i18n/ko.json" with { type: "json" };
-import { expect, faultTest as test } from "./fixtures";
+import { expect, fixtureGames, faultTest as test } from "./fixtures";
 
 /** Visits every screen and dialog, calling `inspect` on each. */
 async function tour({ app, page, server }, strings, inspect) {
   app.strings = strings;
   const look = async (name) => {
-    await expect(page.getByTestId("double-tap-shield")).toHaveCount(0);
     await page.evaluate(() =>
       Promise.allSettled(document.getAnimations().map(({ finished }) => finished))
     );
     await test.step(name, () => inspect(name));
   };
+  const lookAtAll = async (name) => {
+    const size = page.viewportSize();
+    await app.showAll();
+    await look(name);
+    await page.setViewportSize(size);
+  };
   const lookAtDialog = async (name, closeLabel) => {
     await expect(page.getByRole("dialog")).toBeVisible();
     await look(name);
-    await page.getByRole("dialog").getByRole("button", { name: closeLabel }).click();
+    await app.press(page.getByRole("dialog").getByRole("button", { name: closeLabel }));
   };
 
   server.set({ status: 500 });
@@ -25,7 +31,7 @@ async function tour({ app, page, server }, strings, inspect) {
   await look("no catalogue");
   server.set({});
   await app.tap(strings.app.retry);
-  await page.getByRole("checkbox").first().click();
+  await app.press(page.getByRole("checkbox").first());
   await look("home");
   await page.getByRole("textbox").fill("zzz");
   await look("no match");
@@ -34,9 +40,21 @@ async function tour({ app, page, server }, strings, inspect) {
     await page.goto(`/game/${gameId}`);
     await app.setPlayers(4);
     await app.drawSeed(7);
-    await app.settled();
-    await look(gameId);
+    await expect(app.byId("seed")).toBeVisible();
+    await lookAtAll(gameId);
   }
+  await app.press(app.pieces("faction").first());
+  await lookAtDialog("piece", strings.app.close);
+  await app.tap(strings.map.legend);
+  await look("legend");
+  await app.tap(strings.map.enlarge);
+  await app.tap(strings.map.next);
+  await lookAtDialog("enlarged map", strings.app.close);
+  await app.tap(strings.recent.title);
+  await lookAtDialog("recent draws", strings.app.close);
+  await app.tap(strings.setup.options);
+  await app.tap(strings.setup.fewerPlayers);
+  await look("options, and a result that differs");
   const link = await app.share();
   await look("toast");
   await page.evaluate(
@@ -50,14 +68,14 @@ async function tour({ app, page, server }, strings, inspect) {
   await app.randomize();
   await lookAtDialog("interstitial", strings.ads.close);
   await app.openExclusions();
-  await app.byId("exclude-terrans").click();
+  await app.press(app.byId("group").first());
+  await app.press(app.byId("exclude-terrans"));
   await look("exclusions");
 
   await page.goto("/game/unmatched");
   await app.tap(strings.setup.none);
   await look("shortages");
   await page.goto(link);
-  await app.settled();
   await look("shared setup");
   await app.tap(strings.share.open);
   await lookAtDialog("replace", strings.app.cancel);
@@ -66,6 +84,8 @@ async function tour({ app, page, server }, strings, inspect) {
   await page.goto("/s/damaged");
   await expect(app.text(strings.app.noConnection)).toBeVisible();
   await look("damaged link, offline");
+  await page.goto("/nowhere");
+  await look("not found");
   await page.goto("/settings");
   await app.tap(strings.billing.restorePurchases);
   await look("settings");
@@ -74,7 +94,7 @@ async function tour({ app, page, server }, strings, inspect) {
   await look("paywall");
 }
 
-/** Controls under 44 dp, and text that sticks out of the screen or of a box that hides overflow. */
+/** Controls under 44 dp, and text that is tiny, breaks inside a word or is cut off. */
 function findLayoutFaults() {
   const faults = [];
   const nameOf = (element) => element.ariaLabel ?? element.textContent;
@@ -89,12 +109,25 @@ function findLayoutFaults() {
     const range = new Range();
     range.selectNodeContents(text);
     const box = range.getBoundingClientRect();
-    let scrolls = false;
+    if (parseFloat(getComputedStyle(text).fontSize) < 12) faults.push(`tiny: ${nameOf(text)}`);
+    for (const node of [...text.childNodes].filter(({ nodeType }) => nodeType === Node.TEXT_NODE)) {
+      // A link has no word breaks, and must break somewhere.
+      for (const { 0: word, index } of /:\/\/|\.org\//.test(node.data)
+        ? []
+        : node.data.matchAll(/[\p{L}\d]+/gu)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const tops = [...range.getClientRects()].map(({ top }) => top);
+        if (Math.max(...tops) - Math.min(...tops) > 10) faults.push(`broken word: ${word}`);
+      }
+    }
+    let [scrolls, slides] = [false, false];
     for (let parent = text.parentElement; parent; parent = parent.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(parent);
       scrolls ||= overflowY === "auto";
+      slides ||= overflowX === "auto";
       const frame = parent.getBoundingClientRect();
-      const cutAtSide = box.left < frame.left - 1 || box.right > frame.right + 1;
+      const cutAtSide = !slides && (box.left < frame.left - 1 || box.right > frame.right + 1);
       const cutAtEnd = !scrolls && (box.top < frame.top - 4 || box.bottom > frame.bottom + 4);
       if (overflowX === "hidden" && (cutAtSide || cutAtEnd))
         faults.push(`clipped: ${nameOf(text)}`);
@@ -138,17 +171,39 @@ for (const [locale, strings] of [
 
   test.describe(`${locale}, 320 wide`, () => {
     test.use({ locale, viewport: { width: 320, height: 640 } });
-    test("targets are large enough and nothing clips, with normal or large text", async ({
+    test("targets are large enough and nothing clips or breaks, with normal or large text", async ({
       app,
       page,
       server,
     }) => {
+      test.slow();
       await tour({ app, page, server }, strings, async (name) => {
         expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
         await page.evaluate(enlargeText);
-        expect.soft(await page.evaluate(findLayoutFaults), `${name}, large text`).toEqual([]);
+        await expect.poll(() => page.evaluate(findLayoutFaults), `${name}, large text`).toEqual([]);
         await page.evaluate(() => document.documentElement.style.setProperty("--text-scale", "1"));
       });
+    });
+  });
+}
+
+for (const locale of ["en-US", "ko-KR"]) {
+  test.describe(`${locale}, 320 wide with large text`, () => {
+    test.use({ locale, viewport: { width: 320, height: 12_000 } });
+    test("no game's result clips or breaks a word", async ({ app, page }) => {
+      for (const game of fixtureGames()) {
+        const { setup } = drawSetup(
+          game,
+          { ...settingsFor(game), playerCount: game.maxPlayers },
+          3
+        );
+        await page.goto(`/s/${encodeShare(setup)}`);
+        await expect(app.byId("seed")).toBeVisible();
+        await page.evaluate(enlargeText);
+        await expect
+          .poll(() => page.evaluate(findLayoutFaults), { message: game.id, timeout: 3000 })
+          .toEqual([]);
+      }
     });
   });
 }
@@ -156,5 +211,5 @@ for (const [locale, strings] of [
 test("a result is announced", async ({ page, app }) => {
   await page.goto("/game/scythe");
   await app.drawSeed(7);
-  await expect(page.getByRole("status")).toHaveText("Setup drawn, with seed 7");
+  await expect(app.byId("messages")).toHaveText("Setup drawn, with seed 7");
 });

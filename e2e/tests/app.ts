@@ -13,13 +13,52 @@ export class App {
   byId = (id) => this.page.getByTestId(id).filter({ visible: true });
   switch = (name) => this.page.getByRole("switch", { name });
   star = (title) => this.page.getByRole("checkbox", { name: title });
-  tap = (name) => this.button(name).click();
+  pieces = (key = "") => this.byId(new RegExp(`^piece-${key}`));
+  tap = (name) => this.press(this.button(name));
   back = () => this.tap(this.strings.app.back);
-  openGame = (gameId) => this.byId(`game-${gameId}`).click();
-  openExclusions = () =>
-    this.page
-      .getByRole("button", { name: new RegExp(`^${this.strings.setup.exclusions}`) })
-      .click();
+  openGame = (gameId) => this.press(this.byId(`game-${gameId}`));
+  openExclusions = () => this.tap(new RegExp(`^${this.strings.setup.exclusions}`));
+
+  /** A deliberate tap. Where the last one fell on the same spot, it lets a double tap's time pass. */
+  async press(control) {
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = [x + width / 2, y + height / 2];
+    const { spot: last = spot, time = 0 } = this.lastTap ?? {};
+    const isNear = Math.hypot(spot[0] - last[0], spot[1] - last[1]) < 40;
+    const isOther =
+      String(control) !== this.lastTap?.control ||
+      /Back|뒤로|Subscribe|Close/.test(String(control));
+    if (isNear && isOther) await this.page.waitForTimeout(Math.max(0, time + 420 - Date.now()));
+    await control.click();
+    this.lastTap = { spot, time: Date.now(), control: String(control) };
+  }
+
+  /** Two taps on one spot, whatever is there for the second. The page's clock has them 150 ms apart. */
+  async doubleTap(control) {
+    await control.scrollIntoViewIfNeeded();
+    await this.page.waitForTimeout(420);
+    const { x, y, width, height } = await control.boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    const start = Date.now() / 1000;
+    for (const timestamp of [start, start + 0.15]) {
+      for (const type of ["mousePressed", "mouseReleased"]) {
+        const spot = { x: x + width / 2, y: y + height / 2 };
+        await session.send("Input.dispatchMouseEvent", {
+          type,
+          ...spot,
+          button: "left",
+          clickCount: 1,
+          timestamp,
+        });
+      }
+      await this.page.waitForTimeout(220);
+    }
+  }
+
+  /** Makes the window tall enough for every row to be mounted. */
+  showAll = () =>
+    this.page.setViewportSize({ width: this.page.viewportSize().width, height: 6000 });
 
   get games() {
     return this.byId(/^game-/);
@@ -43,7 +82,13 @@ export class App {
 
   async exclude(ids) {
     await this.openExclusions();
-    for (const id of ids) await this.byId(`exclude-${id}`).click();
+    const size = this.page.viewportSize();
+    await this.showAll();
+    const folded = this.byId("group").and(this.page.locator('[aria-expanded="false"]'));
+    await expect(this.byId("group").first()).toBeVisible();
+    while (!(await this.byId(`exclude-${ids[0]}`).count())) await folded.first().press("Enter");
+    for (const id of ids) await this.byId(`exclude-${id}`).press("Space");
+    await this.page.setViewportSize(size);
     await this.back();
   }
 
@@ -51,7 +96,6 @@ export class App {
     const [before = "none"] = await this.byId("seed").allTextContents();
     await this.tap(this.strings.setup.randomize);
     await expect(this.byId("seed")).not.toHaveText(before);
-    await this.settled();
   }
 
   async drawSeed(seed) {
@@ -59,8 +103,6 @@ export class App {
     await this.page.getByRole("textbox", { name: this.strings.seed.label }).fill(String(seed));
     await this.tap(this.strings.seed.draw);
   }
-
-  settled = () => expect(this.byId("result")).toHaveAttribute("aria-busy", "false");
 
   async share() {
     await this.tap(this.strings.share.share);
@@ -76,15 +118,16 @@ export class App {
 
   /** The result as drawn, in terms that do not depend on the language. */
   async picture() {
-    await this.settled();
-    const result = this.byId("result");
-    await expect
-      .poll(() => result.locator('[data-testid="piece"]:has([data-expoimage]) img').count())
-      .toBeGreaterThan(0);
-    return result.evaluate((root) => ({
-      seed: root.querySelector('[data-testid="seed"]').textContent.replace(/\D/g, ""),
-      pieces: [...root.querySelectorAll("img")].map(({ src }) => new URL(src).pathname),
-      map: root.querySelector('[data-testid="map"] svg')?.outerHTML,
+    await this.showAll();
+    await expect(this.byId("rows-below")).toHaveCount(0);
+    return this.byId("list").evaluate((root) => ({
+      seed: /\d+/.exec(root.querySelector('[data-testid="seed"]').textContent)[0],
+      pieces: [...root.querySelectorAll('[data-testid^="piece-"] img')]
+        .map(({ src }) => new URL(src).pathname)
+        .sort(),
+      map: [
+        ...root.querySelectorAll('[data-testid="map"] :is([data-testid^="planets-"], text)'),
+      ].map(({ outerHTML }) => outerHTML),
     }));
   }
 
@@ -114,12 +157,26 @@ export class App {
     });
   }
 
-  stored = (key) =>
-    this.page.evaluate((name) => JSON.parse(localStorage.getItem(`state/1/${name}`)), key);
   storage = () => this.page.evaluate(() => ({ ...localStorage }));
-  store = (key, value) =>
+  stored = async (name) => JSON.parse((await this.storage())[`state/1/${name}`] ?? "null");
+  record = async (gameId) => JSON.parse((await this.storage())[`state/2/game/${gameId}`] ?? "{}");
+  choices = async (gameId) => (await this.record(gameId)).choices ?? null;
+
+  async result(gameId) {
+    const { draws = [], currentId } = await this.record(gameId);
+    return draws.find(({ id }) => id === currentId) ?? null;
+  }
+
+  storeResult = (result) =>
     this.page.evaluate(
-      ([name, text]) => localStorage.setItem(`state/1/${name}`, text),
-      [key, JSON.stringify(value)]
+      ([key, draw]) => {
+        const record = {
+          ...JSON.parse(localStorage[key] ?? "{}"),
+          draws: [draw],
+          currentId: draw.id,
+        };
+        localStorage[key] = JSON.stringify(record);
+      },
+      [`state/2/game/${result.gameId}`, result]
     );
 }

@@ -21,11 +21,11 @@ test("a link opens with stray text after it, and when pasted into search inside 
 test("Open in setup asks before it overwrites a result", async ({ page, app }) => {
   await page.goto("/game/scythe");
   await app.randomize();
-  const own = await app.stored("result/scythe");
+  const own = await app.result("scythe");
   await page.goto(pathFor(scythe));
   await app.tap("Open in setup");
   await app.tap("Cancel");
-  expect(await app.stored("result/scythe")).toEqual(own);
+  expect(await app.result("scythe")).toEqual(own);
   await app.tap("Open in setup");
   await app.tap("Replace");
   await expect(app.button("Randomize")).toBeVisible();
@@ -81,4 +81,58 @@ test("a refused copy says so and shows the link", async ({ page, app }) => {
   await expect(page.getByRole("dialog", { name: "Couldn't copy the link" })).toContainText(
     pathFor(scythe)
   );
+});
+
+test("a link opens with its underscores escaped, or in capitals", async ({ page, app }) => {
+  for (const path of [pathFor(scythe).replaceAll("_", "%5F"), pathFor(scythe).toUpperCase()]) {
+    await page.goto(path);
+    await expect(app.byId("seed")).toHaveText("Seed 4242");
+  }
+});
+
+test("an address that is nearly right opens its screen, and any other has a way Home", async ({
+  page,
+  app,
+}) => {
+  for (const [path, text] of [
+    ["/Settings/", "Language"],
+    ["/game", "Ark Nova"],
+    ["/game/scythe/?from=chat", "Randomize"],
+    ["/%E0%", "There is no page"],
+    ["/no/such/page", "There is no page"],
+  ]) {
+    await page.goto(path);
+    await expect(app.text(text).first()).toBeVisible();
+  }
+  await app.tap("Go to Home");
+  await expect(app.games.first()).toBeVisible();
+});
+
+test("Undo after Open in setup brings back the host's own result and settings", async ({
+  page,
+  app,
+}) => {
+  await page.goto("/game/scythe");
+  await app.setPlayers(5);
+  await app.randomize();
+  const own = [await app.result("scythe"), await app.choices("scythe")];
+  await page.goto(pathFor(scythe));
+  await app.tap("Open in setup");
+  await app.tap("Replace");
+  await app.tap("Undo");
+  await expect(app.text("Undone: opening the link")).toBeVisible();
+  expect([await app.result("scythe"), await app.choices("scythe")]).toEqual(own);
+});
+
+test("an older link names its game, and its settings never sit above the host's result unexplained", async ({
+  page,
+  app,
+}) => {
+  await page.goto("/game/scythe");
+  await app.setPlayers(3);
+  await app.randomize();
+  await page.goto(pathFor({ ...scythe, dataVersion: 1 }));
+  await expect(app.text("its settings for Scythe")).toBeVisible();
+  await app.tap("Open in setup");
+  await expect(app.text("This result is your own earlier one")).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { expect, test } from "./fixtures";
 
 async function useOnce(app) {
   await app.page.goto("/");
-  await app.star("Scythe").click();
+  await app.press(app.star("Scythe"));
   await app.openGame("scythe");
   await app.randomize();
   await app.back();
@@ -11,7 +11,7 @@ async function useOnce(app) {
 test("damaged entries cost nothing else", async ({ page, app }) => {
   await useOnce(app);
   await page.evaluate(() => {
-    for (const key of ["state/1/result/scythe", "catalogue/1/game/tapestry", "pretend-store/1"])
+    for (const key of ["state/2/game/scythe", "catalogue/1/game/tapestry", "pretend-store/1"])
       localStorage.setItem(key, '{"cut');
   });
   await page.reload();
@@ -25,7 +25,7 @@ test("when storage cannot be read the app still draws, and the next launch has e
   app,
 }) => {
   await useOnce(app);
-  const result = await app.stored("result/scythe");
+  const result = await app.result("scythe");
   await page.addInitScript(() => {
     if (!location.search) return;
     Storage.prototype.getItem = () => {
@@ -38,7 +38,7 @@ test("when storage cannot be read the app still draws, and the next launch has e
 
   await page.goto("/");
   await expect(app.games.first()).toContainText("Scythe");
-  expect(await app.stored("result/scythe")).toEqual(result);
+  expect(await app.result("scythe")).toEqual(result);
 });
 
 test("when storage is full the result still shows, with a warning", async ({ page, app }) => {
@@ -59,5 +59,17 @@ test("when storage is full the result still shows, with a warning", async ({ pag
   await page.evaluate(() => localStorage.removeItem("filler"));
   await app.tap("Retry");
   await expect(page.getByRole("alert")).toHaveCount(0);
-  expect(await app.stored("result/gaia-project")).toMatchObject({ gameId: "gaia-project" });
+  expect(await app.result("gaia-project")).toMatchObject({ gameId: "gaia-project" });
+});
+
+test("the full-screen ad does not say that an unsaved setup is saved", async ({ page, app }) => {
+  await page.goto("/game/scythe");
+  await expect(app.banner).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("Full");
+    };
+  });
+  for (let draw = 1; draw <= 5; draw++) await app.randomize();
+  await expect(app.interstitial).toContainText("Your setup is waiting");
 });

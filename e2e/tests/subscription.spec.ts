@@ -3,27 +3,39 @@ import { join } from "node:path";
 import { fromRoot } from "../support/paths";
 import { expect, test } from "./fixtures";
 
-for (const [control, message] of [
-  ["Store fails", "The store refused"],
-  ["Purchases are cancelled", "Purchase cancelled"],
-]) {
-  test(`"${control}" changes nothing and shows a message`, async ({ page, app }) => {
-    await page.goto("/settings");
-    await app.switch(control).check();
-    await app.tap("Subscribe");
-    await expect(app.button("Close")).toBeVisible();
-    await app.tap("Subscribe");
-    await expect(app.text(message)).toBeVisible();
-    await app.tap("Close");
-    await expect(app.text("Not subscribed")).toBeVisible();
-    await expect(app.banner).toBeVisible();
-  });
-}
+test("a cancelled purchase changes nothing and shows a message", async ({ page, app }) => {
+  await page.goto("/settings");
+  await app.switch("Purchases are cancelled").check();
+  await app.tap("Subscribe");
+  await expect(app.text("$0.99")).toBeVisible();
+  await app.tap("Subscribe");
+  await expect(app.text("Purchase cancelled")).toBeVisible();
+  await app.doubleTap(app.button("Close"));
+  await expect(app.text("Not subscribed")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await expect(app.banner).toBeVisible();
+});
 
-test("a restore that finds nothing says so", async ({ page, app }) => {
+test("with no price the Paywall sells nothing, and a refusal says so", async ({ page, app }) => {
+  await page.goto("/settings");
+  await app.switch("Store fails").check();
+  await app.tap("Subscribe");
+  await expect(app.text("Couldn't get the price")).toBeVisible();
+  await expect(app.button("Subscribe")).toBeDisabled();
+  await app.tap("Restore");
+  await expect(app.text("The store refused")).toBeVisible();
+});
+
+test("a restore that finds nothing says so, until there is a subscription", async ({
+  page,
+  app,
+}) => {
   await page.goto("/settings");
   await app.tap("Restore purchases");
   await expect(page.getByRole("alert")).toContainText("No subscription was found");
+  await app.tap("Set ad-free");
+  await expect(app.text("Ad-free until")).toBeVisible();
+  await expect(app.text("No subscription was found")).toHaveCount(0);
 });
 
 test("the test controls set and expire the entitlement", async ({ page, app }) => {
@@ -58,7 +70,7 @@ test("a subscriber never glimpses the banner, and a lapse is noticed on foregrou
 
 test("ads that fail to load show nothing and block nothing", async ({ page, app }) => {
   await page.goto("/settings");
-  await app.switch("Ads fail to load").click();
+  await app.press(app.switch("Ads fail to load"));
   await expect(app.banner).toHaveCount(0);
   await page.goto("/game/dice-throne");
   for (let draw = 1; draw <= 6; draw++) await app.randomize();

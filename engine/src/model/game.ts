@@ -56,6 +56,8 @@ const termSchema = v.object({
   ...labelSchema.entries,
   /** These pieces have no printed names, so their `name` only describes them. */
   unnamed: v.optional(v.boolean()),
+  /** A result leaves these pieces' details to their sheets. */
+  brief: v.optional(v.boolean()),
 });
 
 /** What goes with each place in the order of play, such as a team or a starting space. */

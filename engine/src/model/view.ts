@@ -21,8 +21,6 @@ const blockSchema = v.variant("shape", [
     ...blockEntries,
     /** The first piece stands at the bottom. */
     upward: v.optional(v.boolean()),
-    /** Leaves each piece's detail to its sheet. */
-    brief: v.optional(v.boolean()),
   }),
   v.strictObject({
     shape: v.literal("grid"),

@@ -17,9 +17,9 @@ export function rowsOf(block: Block, tray: Tray): Row[] {
   const heading: Row[] = title ? [{ kind: "title", title, imageUrl: base?.imageUrl }] : [];
   switch (block.shape) {
     case "list": {
-      const { upward = false, brief = false } = block;
+      const { upward = false } = block;
       const pieces = upward ? taken.flat().reverse() : taken.flat();
-      return [...heading, { kind: "list", pieces, isBrief: brief, isOneColumn: upward }];
+      return [...heading, { kind: "list", pieces, isOneColumn: upward }];
     }
     case "grid":
       return [...heading, gridOf(block, taken)];

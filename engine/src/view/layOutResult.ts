@@ -22,7 +22,7 @@ export function layOutResult(game: Game, setup: Setup): ResultLayout {
   const rest = keys.map((key) => ({ key, title: tray.titleOf(key), pieces: tray.take(key) }));
   const listed = rest.flatMap(({ key, title, pieces: all }): BarePart[] => {
     const pieces = all.filter(({ seat }) => !seat);
-    const rows = [{ kind: "list" as const, pieces, isBrief: false, isOneColumn: false }];
+    const rows = [{ kind: "list" as const, pieces, isOneColumn: false }];
     const id = viewed.some((part) => part.id === key) ? `${key}-rest` : key;
     return pieces.length > 0 ? [{ id, title, keys: [key], rows }] : [];
   });

@@ -24,7 +24,7 @@ export interface GridLine {
 
 export type Row =
   | { kind: "title"; title: Label; imageUrl?: string }
-  | { kind: "list"; pieces: ShownPiece[]; isBrief: boolean; isOneColumn: boolean }
+  | { kind: "list"; pieces: ShownPiece[]; isOneColumn: boolean }
   | { kind: "grid"; columnCount: number; labels?: Label[]; lines: GridLine[] }
   | { kind: "sets"; sets: ShownPiece[][] };
 

@@ -57,7 +57,7 @@ function Messages(): ReactNode {
 
   // The region is always there, since screen readers announce changes to it, not its arrival.
   return (
-    <View role="status" style={styles.messages}>
+    <View testID="messages" role="status" style={styles.messages}>
       {message && (
         <AppText variant="strong" style={message.isVisible ? styles.toast : styles.unseen}>
           {message.text}

@@ -18,7 +18,7 @@ interface Props {
 export function PieceSheet({ game, piece, onClose, children }: Props): ReactNode {
   const words = useCatalogueWords();
   const { component, target } = piece;
-  const { name, place, extras } = wordsOf(piece, "line", game, words);
+  const { name, place, extras } = wordsOf(piece, "sheet", game, words);
   const box = game.expansions.find(({ id }) => id === component?.expansionId);
   const facts = [target && words.heading(game, target.key), place, box && words.name(box)];
   return (

@@ -33,7 +33,7 @@ export function Seats({ seats, room, pictureSize }: Props): ReactNode {
   const targets: Target[] = [...(starter ? [TURN_ORDER] : []), ...keys].map((key) => ({ key }));
   const abreast =
     pieces.length > 0
-      ? columnsFor(pieces, "seatLine", Math.min(seats.length, room.width > 700 ? 4 : 2), room)
+      ? columnsFor(pieces, Math.min(seats.length, room.width > 700 ? 4 : 2), room)
       : countAbreast(room.width, BARE_SEAT_WIDTH * room.textScale, CELL_GAP, seats.length);
   const columns = Math.ceil(seats.length / Math.ceil(seats.length / abreast));
 
@@ -83,17 +83,16 @@ function Seat({ entry, pictureSize }: { entry: SeatEntry; pictureSize: number })
   return (
     <View testID={`seat-${seat}`} style={[styles.card, turn === 1 && styles.starter]}>
       {only ? (
-        <Piece isBare piece={only} shape="seatLine" pictureSize={pictureSize} lead={title} />
+        <Piece isBare piece={only} shape="line" pictureSize={pictureSize} lead={title} />
       ) : canRedraw && pieces.length > 0 ? (
         <Tappable
-          aria-label={[ordinal, label && words.name(label), t("redraw.named", { name })]
-            .filter(Boolean)
-            .join(". ")}
           onPress={() => onSelect({ title: name, targets: targets.map((key) => ({ key, seat })) })}
           style={styles.header}
         >
           <View style={styles.title}>{title}</View>
-          <Icon name="refresh" tone="primary" size={18} />
+          <View role="img" aria-label={t("redraw.one")}>
+            <Icon name="refresh" tone="primary" size={18} />
+          </View>
         </Tappable>
       ) : (
         <View style={styles.plainHeader}>{title}</View>
@@ -107,7 +106,7 @@ function Seat({ entry, pictureSize }: { entry: SeatEntry; pictureSize: number })
               </AppText>
             )}
             {hand.pieces.map((piece, index) => (
-              <Piece key={index} isBare piece={piece} shape="seatLine" pictureSize={pictureSize} />
+              <Piece key={index} isBare piece={piece} shape="line" pictureSize={pictureSize} />
             ))}
           </Fragment>
         ))}

@@ -15,6 +15,7 @@ import { type PieceShape, wordsOf } from "./pieceWords";
 
 export const CELL_GAP = 5;
 const CAPTION_SIZE = 12;
+const BOLD_WIDTH = 1.04;
 const MAX_STRETCH = 1.25;
 
 /** What decides how many pieces stand abreast. */
@@ -30,20 +31,16 @@ export interface Room {
 /** The least width at which a piece is readable. */
 export function leastWidthOf(piece: ShownPiece, shape: PieceShape, room: Room): number {
   const { place, name, extras, isPrinted } = wordsOf(piece, shape, room.game, room.words);
-  const allWords = CAPTION_SIZE * leastEms([place, name, ...extras], 5);
+  const allWords =
+    CAPTION_SIZE * (isPrinted ? BOLD_WIDTH : 1) * leastEms([place, name, ...extras], 5);
   if (shape === "tile") return Math.max(TOUCH_SIZE, room.textScale * allWords + TILE_CHROME);
-  const nameOnly = (isPrinted ? 14 : 13) * leastEms([name], 4);
+  const nameOnly = (isPrinted ? 14 * BOLD_WIDTH : 13) * leastEms([name], 4);
   return room.textScale * Math.max(nameOnly, allWords) + LINE_CHROME;
 }
 
 /** The most equal columns in which every one of `pieces` stays readable. */
-export function columnsFor(
-  pieces: readonly ShownPiece[],
-  shape: PieceShape,
-  most: number,
-  room: Room
-): number {
-  const widest = Math.max(...pieces.map((piece) => leastWidthOf(piece, shape, room)));
+export function columnsFor(pieces: readonly ShownPiece[], most: number, room: Room): number {
+  const widest = Math.max(...pieces.map((piece) => leastWidthOf(piece, "line", room)));
   return countAbreast(room.width, widest, CELL_GAP, most);
 }
 

@@ -70,24 +70,15 @@ function mostCards({ width, textScale }: Room, count: number): number {
   return Math.min(count, Math.max(2, Math.floor(width / (MIN_CARD_WIDTH * textScale))));
 }
 
-function listLines(
-  { pieces, isBrief, isOneColumn }: Extract<Row, { kind: "list" }>,
-  room: Room
-): Line[] {
-  const shape = isBrief ? "briefLine" : "line";
-  const count = isOneColumn ? 1 : columnsFor(pieces, shape, mostCards(room, pieces.length), room);
+function listLines({ pieces, isOneColumn }: Extract<Row, { kind: "list" }>, room: Room): Line[] {
+  const count = isOneColumn ? 1 : columnsFor(pieces, mostCards(room, pieces.length), room);
   return abreast(pieces, count, 60, (piece, index) => (
-    <Piece
-      key={index}
-      piece={piece}
-      shape={shape}
-      pictureSize={LINE_PICTURE * pictureScale(room)}
-    />
+    <Piece key={index} piece={piece} shape="line" pictureSize={LINE_PICTURE * pictureScale(room)} />
   ));
 }
 
 function setLines(sets: ShownPiece[][], room: Room): Line[] {
-  const count = columnsFor(sets.flat(), "briefLine", mostCards(room, sets.length), room);
+  const count = columnsFor(sets.flat(), mostCards(room, sets.length), room);
   return abreast(sets, count, 160, (set, index) => (
     <Card key={index} testID="set" style={styles.set}>
       {set.map((piece, place) => (
@@ -95,7 +86,7 @@ function setLines(sets: ShownPiece[][], room: Room): Line[] {
           key={place}
           isBare
           piece={piece}
-          shape="briefLine"
+          shape="line"
           pictureSize={36 * pictureScale(room)}
         />
       ))}

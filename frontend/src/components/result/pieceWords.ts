@@ -1,10 +1,7 @@
-import type { Component, Game, ShownPiece } from "@randomizer/engine";
+import type { Game, ShownPiece } from "@randomizer/engine";
 import type { CatalogueWords } from "../../i18n/catalogueWords";
 
-/** A seat's card has room only for details that help to find a piece, such as its box. */
-const MAX_SEAT_DETAIL = 45;
-
-export type PieceShape = "line" | "briefLine" | "seatLine" | "tile";
+export type PieceShape = "line" | "tile" | "sheet";
 
 export interface PieceWords {
   place: string;
@@ -25,14 +22,12 @@ export function wordsOf(
   const place = piece.place ? words.name(piece.place) : "";
   if (!component) return { place, name: id, isPrinted: true, extras: [] };
   const detail = words.detail(component);
-  const isShortOrOther = (other: Component): boolean =>
-    other.type !== component.type || other.detail.length <= MAX_SEAT_DETAIL;
-  const showsDetail =
-    shape === "line" || (shape === "seatLine" && game.components.every(isShortOrOther));
+  const { unnamed, brief } = game.terms[component.type] ?? {};
+  const showsDetail = shape === "sheet" || (shape === "line" && !brief);
   return {
     place,
     name: words.name(component),
-    isPrinted: !game.terms[component.type]?.unnamed,
+    isPrinted: !unnamed,
     extras: [words.printedName(game, component), showsDetail ? detail : ""].filter(Boolean),
   };
 }

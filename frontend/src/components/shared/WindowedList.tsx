@@ -116,7 +116,7 @@ export function WindowedList({ head = [], bar, rows, contentStyle, ref }: Props)
         <View key="rows">
           <View style={{ height: above }} />
           {all.slice(first, end).map(mounted)}
-          <View style={{ height: below }} />
+          <View testID="rows-below" style={{ height: below }} />
         </View>,
       ]}
     </ScrollView>
