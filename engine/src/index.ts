@@ -12,7 +12,7 @@ export * from "./draw/exclusions";
 export type { Draw } from "./draw/finish";
 export { settingsInEffect } from "./draw/prepare";
 export { hashText } from "./draw/random";
-export { MAX_REDRAWS, redraw } from "./draw/redraw";
+export { MAX_REDRAWS, redraw } from "./redraw/redraw";
 export {
   boxesInPlay,
   choicesFor,

@@ -1,10 +1,9 @@
 import { range } from "../lists";
-import type { Component } from "../model/game";
 import { type Redraw, type Setup, TURN_ORDER } from "../model/setup";
 import { MAP_KEY } from "../rulesets/extras";
 import { lay } from "./chains";
 import { layOut } from "./layOut";
-import { suitsTable, type Table } from "./plan";
+import { piecesOn, suitedTo, type Table } from "./plan";
 import { type Blocked, blockedBy, type Planned } from "./prepare";
 import { Random } from "./random";
 import { otherExpansionIds } from "./settings";
@@ -61,13 +60,11 @@ export function seedAfter(seed: number, redrawCount: number): number {
 }
 
 function follow({ step, stream, places, candidates }: Task, table: Table, seed: number): void {
-  const suits = (piece: Component): boolean => suitsTable(step, piece, table);
   const needed = places.filter((place) => step.follows?.isNeeded(place, table));
   const before = table.get(step.key) ?? [];
-  const kept = needed
-    .map(({ index }) => before[index])
-    .map((one) => (one && suits(one) ? one : undefined));
-  const bag = candidates.filter((piece) => suits(piece) && !kept.includes(piece));
+  const stillSuited = suitedTo(table, step, piecesOn(table, step.key));
+  const kept = needed.map(({ index }) => stillSuited.find((piece) => piece === before[index]));
+  const bag = suitedTo(table, step, candidates).filter((piece) => !kept.includes(piece));
   const random = new Random(seed, stream);
   table.delete(step.key);
   lay(

@@ -116,14 +116,19 @@ export function clockwise(playerCount: number): () => number[][] {
   return () => startingAnywhere(range(playerCount, 1));
 }
 
-/** Whether a piece of `step` may join what the other steps have dealt. */
-export function suitsTable({ key, follows }: Step, { attrs }: Component, table: Table): boolean {
-  const attr = follows?.apartBy;
-  const clashes = (other: string): boolean =>
-    attr !== undefined &&
-    other !== key &&
-    piecesOn(table, other).some((one) => one.attrs[attr] === attrs[attr]);
-  return ![...table.keys()].some(clashes);
+/** The candidates of a following step that may join what the other steps have dealt. */
+export function suitedTo(
+  table: Table,
+  step: Step,
+  pieces: readonly Component[]
+): readonly Component[] {
+  const attr = step.follows?.apartBy;
+  if (!attr) return pieces;
+  const taken = new Set<unknown>();
+  table.forEach((dealt, key) => {
+    if (key !== step.key) for (const piece of dealt) taken.add(piece?.attrs[attr]);
+  });
+  return pieces.filter(({ attrs }) => !taken.has(attrs[attr]));
 }
 
 export function piecesOn(table: Table, key: string): Component[] {

@@ -1,6 +1,6 @@
 import { drawPrepared } from "../draw/drawSetup";
 import { prepare, type Prepared } from "../draw/prepare";
-import { redraw, redrawKeysOf } from "../draw/redraw";
+import { redraw, redrawKeysOf } from "../redraw/redraw";
 import { optionsInEffect, otherExpansionIds, settingsFor } from "../draw/settings";
 import type { Game } from "../model/game";
 import type { Setup, SetupSettings } from "../model/setup";

@@ -5,7 +5,7 @@ import {
   type Step,
   type Table,
 } from "../../draw/plan";
-import { range } from "../../lists";
+import { itemAt, range } from "../../lists";
 import { holds } from "../../model/condition";
 
 export function turnOrdersOf(input: PlanInput, steps: readonly Step[]): Plan["turnOrders"] {
@@ -15,17 +15,22 @@ export function turnOrdersOf(input: PlanInput, steps: readonly Step[]): Plan["tu
   const seats = range(input.playerCount, 1);
 
   return (table) => {
-    const rankBy = (attr: string, seat = 0): number =>
-      Math.min(Number.MAX_VALUE, ...valuesAtSeat(steps, table, attr, seat).map(Number));
+    const ranksBy = (attr: string): number[] =>
+      seats.map((seat) =>
+        Math.min(Number.MAX_VALUE, ...valuesAtSeat(steps, table, attr, seat).map(Number))
+      );
     const cycle =
-      round && "by" in round
-        ? seats.slice().sort((a, b) => rankBy(round.by, a) - rankBy(round.by, b) || a - b)
-        : (round?.seats ?? seats);
+      round && "by" in round ? sortedBy(seats, ranksBy(round.by)) : (round?.seats ?? seats);
     const orders = startingAnywhere(cycle);
     if (firstPlayer === "random") return orders;
-    const lowest = Math.min(...seats.map((seat) => rankBy(firstPlayer.lowest, seat)));
-    return orders.filter(([first]) => rankBy(firstPlayer.lowest, first) === lowest);
+    const ranks = ranksBy(firstPlayer.lowest);
+    const lowest = Math.min(...ranks);
+    return orders.filter((_, index) => ranks[index] === lowest);
   };
+}
+
+function sortedBy(seats: readonly number[], ranks: readonly number[]): number[] {
+  return seats.slice().sort((a, b) => itemAt(ranks, a - 1) - itemAt(ranks, b - 1) || a - b);
 }
 
 /** An attribute's values among the pieces that `steps` dealt to a seat. */
@@ -35,9 +40,10 @@ export function valuesAtSeat(
   attr: string,
   seat: number
 ): unknown[] {
-  return steps.flatMap(({ key, count, toSeats }) => {
-    const dealt = (toSeats && table.get(key)) || [];
-    const hand = dealt.slice((seat - 1) * count, seat * count);
-    return hand.flatMap((piece) => piece?.attrs[attr] ?? []);
-  });
+  const values: unknown[] = [];
+  for (const { key, count, toSeats } of steps) {
+    const hand = (toSeats && table.get(key)?.slice((seat - 1) * count, seat * count)) || [];
+    for (const piece of hand) if (piece?.attrs[attr] !== undefined) values.push(piece.attrs[attr]);
+  }
+  return values;
 }

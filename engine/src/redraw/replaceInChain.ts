@@ -1,14 +1,14 @@
 import { groupedBy, idsOf, itemAt, unique } from "../lists";
 import type { Component } from "../model/game";
 import type { Problem } from "../model/problem";
-import { lay, unlessTangled } from "./chains";
-import { listed } from "./layOut";
-import type { Limit, Place, Table } from "./plan";
-import type { Random } from "./random";
-import { Dealer, type Laid, leastLeeway, type Opening } from "./solver/dealer";
-import { Effort, MAX_EFFORT } from "./solver/effort";
-import { puzzleOf } from "./solver/puzzle";
-import type { Chain } from "./task";
+import { lay, unlessTangled } from "../draw/chains";
+import { listed } from "../draw/layOut";
+import type { Limit, Place, Table } from "../draw/plan";
+import type { Random } from "../draw/random";
+import { Dealer, type Laid, leastLeeway, type Opening } from "../draw/solver/dealer";
+import { Effort, MAX_EFFORT } from "../draw/solver/effort";
+import { puzzleOf } from "../draw/solver/puzzle";
+import type { Chain } from "../draw/task";
 
 /** Where the same pieces must return, a shuffle leaves them as they were at most half the time. */
 const MAX_SHUFFLES = 32;
@@ -31,7 +31,7 @@ interface Vacancy extends Replacement {
 }
 
 /** Deals a chain's open places anew, on `table`. Returns why not, if they cannot change. */
-export function replace(chain: Chain, table: Table, replacement: Replacement): Problem[] {
+export function replaceInChain(chain: Chain, table: Table, replacement: Replacement): Problem[] {
   const { open, thrownBackIds } = replacement;
   const vacancy = vacancyOf(chain, table, replacement);
   const before = arrangementOf(chain, table, open);

@@ -1,9 +1,9 @@
 import { unique } from "../lists";
 import type { Component } from "../model/game";
 import { handsOf, type Setup } from "../model/setup";
-import { lay } from "./chains";
-import type { Table } from "./plan";
-import { firstOfEachGroup, type Task } from "./task";
+import { lay } from "../draw/chains";
+import type { Table } from "../draw/plan";
+import { firstOfEachGroup, type Task } from "../draw/task";
 
 /** Puts a setup's ids back into the places that they were dealt to. Undefined if one has none. */
 export function readTable(tasks: readonly Task[], setup: Setup): Table | undefined {
