@@ -32,8 +32,10 @@ export function useIsAdFree(): boolean {
   return useStorage(() => valueOf(entitlement).adFree);
 }
 
+const flagSchema = v.boolean();
+
 export function favorite(gameId: string): Entry<boolean> {
-  return preference(`favorite/${gameId}`, v.boolean(), false);
+  return preference(`favorite/${gameId}`, flagSchema, false);
 }
 
 export function useIsFavorite(gameId: string): boolean {

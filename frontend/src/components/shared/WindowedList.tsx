@@ -82,6 +82,7 @@ export function WindowedList({ head = [], bar, rows, contentStyle, ref }: Props)
     mountWhatIsNear();
   }
   // Before the frame is painted, so that no frame shows a gap or a shift.
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it renders again only to mount more
   useLayoutEffect(measure);
 
   const mounted = ({ key, render }: ListRow): ReactNode => (

@@ -81,7 +81,9 @@ export function withChange(
   const current = currentOf(record);
   const hasNewChoices = JSON.stringify(choices) !== JSON.stringify(record.choices);
   const edited = current && result?.id === current.id ? fieldsBefore(current, result) : undefined;
-  if (!hasNewChoices && !edited && result?.id === current?.id) return record;
+  const isSame = !hasNewChoices && !edited && result?.id === current?.id;
+  // Opening a link always counts, since the screen must then say whose result it shows.
+  if (isSame && stamp.kind !== "link") return record;
 
   const change: Change = {
     ...stamp,

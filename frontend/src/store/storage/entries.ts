@@ -26,19 +26,18 @@ export const useStorage = create(() => ({ revision: 0, isUnreadable: false, isUn
 const texts = new Map<string, string>();
 const unsaved = new Map<string, { entry: Entry<unknown>; edits: Edit<unknown>[] }>();
 /** By key: the text, parsed on first use, with the unsaved edits applied. */
-const values = new Map<string, unknown>();
+const values = new Map<string, { entry: Entry<unknown>; value: unknown }>();
 let queue: Promise<void> = Promise.resolve();
 
-export function valueOf<T>({ key, earlierKeys = [], read }: Entry<T>): T {
-  if (!values.has(key)) {
-    const [json, ...earlier] = [key, ...earlierKeys].map((one) => parseJson(texts.get(one)));
-    const edits = unsaved.get(key)?.edits ?? [];
-    values.set(
-      key,
-      edits.reduce<unknown>((value, change) => change(value), read(json, ...earlier))
-    );
-  }
-  return values.get(key) as T;
+export function valueOf<T>(entry: Entry<T>): T {
+  const { key, earlierKeys = [] } = entry;
+  const known = values.get(key);
+  if (known) return known.value as T;
+  const [json, ...earlier] = [key, ...earlierKeys].map((one) => parseJson(texts.get(one)));
+  const edits = unsaved.get(key)?.edits ?? [];
+  const value = edits.reduce<unknown>((now, change) => change(now), entry.read(json, ...earlier));
+  values.set(key, { entry, value });
+  return value as T;
 }
 
 export function useEntry<T>(entry: Entry<T>): T {
@@ -52,7 +51,7 @@ export function edit<T>(entry: Entry<T>, change: Edit<T>): void {
   if (after === before) return;
   const edits = [...(unsaved.get(entry.key)?.edits ?? []), change as Edit<unknown>];
   unsaved.set(entry.key, { entry, edits });
-  values.set(entry.key, after);
+  values.set(entry.key, { entry, value: after });
   announceChange();
   void saveEdits();
 }
@@ -86,6 +85,7 @@ export function saveEdits(): Promise<void> {
 /** Erases everything of the user's, as removing the app does. */
 export async function eraseEntries(): Promise<void> {
   unsaved.clear();
+  values.clear();
   await inTurn(() => AsyncStorage.multiRemove([...texts.keys()].map((key) => PREFIX + key)));
   await loadEntries();
 }
@@ -130,8 +130,9 @@ function learn(key: string, text: string | null | undefined): void {
   if ((text ?? undefined) === texts.get(key)) return;
   if (typeof text === "string") texts.set(key, text);
   else texts.delete(key);
-  // Any entry may have been read from this key, as an earlier one.
-  values.clear();
+  values.forEach(({ entry }) => {
+    if (entry.key === key || entry.earlierKeys?.includes(key)) values.delete(entry.key);
+  });
   announceChange();
 }
 
