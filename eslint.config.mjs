@@ -4,19 +4,32 @@ import typescript from "typescript-eslint";
 
 const tests = ["**/__tests__/**", "e2e/tests/**", "frontend/jest.*"];
 
-/** Forbids source files under `files` to import anything that matches `banned`. */
-const zone = (files, banned, message) => ({
+/** Forbids source files under `files` to import anything that matches one of `bans`. */
+const zone = (files, ...bans) => ({
   files,
   ignores: tests,
-  rules: { "no-restricted-imports": ["error", { patterns: [{ regex: banned, message }] }] },
+  rules: { "no-restricted-imports": ["error", { patterns: bans }] },
 });
+
+const ban = (regex, message) => ({ regex, message });
+const ENGINE_ALONE = ban("^(?!\\.|valibot$)|/(backend|frontend)/", "The engine stands alone.");
+const NO_GAME = ban(
+  "(rulesets|games)/(?!(extras|exports|ruleset)$).",
+  "Generic code names no game."
+);
 
 const appZone = (folders, banned) =>
   zone(
     folders.map((folder) => `frontend/src/${folder}/**`),
-    `(^|/)(backend|${banned.join("|")})(/|$)`,
-    "Imports run one way: screens, then components and store, then api and services."
+    ban(
+      `(^|/)(${["backend", ...banned].join("|")})(/|$)`,
+      "Imports run one way: screens, then views and the store, then api and services."
+    ),
+    NO_GAME
   );
+
+const SCREENS = ["screens", "navigation"];
+const VIEWS = [...SCREENS, "components", "games"];
 
 export default defineConfig(
   globalIgnores(["{backend,frontend}/dist*", "**/.expo", "**/coverage", "e2e/test-results"]),
@@ -40,11 +53,19 @@ export default defineConfig(
   },
   { files: ["backend/**", "frontend/*.js"], rules: { "expo/no-env-var-destructuring": "off" } },
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
-  zone(["engine/**"], "^(?!\\.|valibot$)|/(backend|frontend)/", "The engine stands alone."),
-  zone(["backend/**"], "(^|/)frontend(/|$)", "The server shares only the engine with the app."),
-  zone(["frontend/**"], "(^|/)backend(/|$)", "The app shares only the engine with the server."),
-  appZone(["store"], ["screens", "components", "navigation"]),
-  appZone(["api", "services", "components", "theme", "i18n", "utils"], ["screens", "store"]),
+  zone(["engine/**"], ENGINE_ALONE, NO_GAME),
+  zone(
+    ["backend/**"],
+    ban("(^|/)frontend(/|$)", "The server shares only the engine with the app.")
+  ),
+  zone(
+    ["frontend/**"],
+    ban("(^|/)backend(/|$)", "The app shares only the engine with the server."),
+    NO_GAME
+  ),
+  appZone(["components", "games"], [...SCREENS, "store"]),
+  appZone(["store"], VIEWS),
+  appZone(["api", "services", "theme", "i18n", "utils"], [...VIEWS, "store"]),
   {
     files: ["engine/**"],
     ignores: tests,
