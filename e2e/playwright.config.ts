@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: "tests",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "75%",
+  workers: "100%",
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

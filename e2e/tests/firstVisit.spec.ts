@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { ICON_NAMES } from "../../frontend/src/components/shared/iconNames";
+import { visitHome } from "../support/visitHome";
 import { startWatchedServer } from "../support/watchedServer";
 
 const test = base.extend({
@@ -10,14 +11,6 @@ const test = base.extend({
   },
   baseURL: ({ server }, use) => use(server.url),
 });
-
-const firstGame = (page) => page.getByTestId(/^game-/).first();
-
-async function visitHome(page) {
-  await page.goto("/");
-  await expect(firstGame(page)).toBeVisible();
-  await page.waitForLoadState("networkidle");
-}
 
 /** The colour of an element's text, and of what lies behind it. */
 function colorsOf(element) {
@@ -31,11 +24,11 @@ test("a first visit is under 520 KB, and the next asks only for the page and the
   page,
   server,
 }) => {
-  await visitHome(page);
+  await visitHome(page, server.url);
   expect(server.bytesSent()).toBeLessThan(520_000);
   expect(server.takeRequests().filter((url) => url === "/catalogue")).toHaveLength(1);
   await page.goto("about:blank");
-  await visitHome(page);
+  await visitHome(page, server.url);
   expect(server.takeRequests()).toEqual(["/", "/catalogue"]);
 });
 
@@ -67,7 +60,7 @@ test("the catalogue is asked for before the JavaScript arrives", async ({ page, 
 test("fonts that never arrive hold up neither words nor icons", async ({ page }) => {
   await page.route("**/*.woff2", () => {});
   await page.goto("/", { waitUntil: "commit" });
-  await expect(firstGame(page)).toBeVisible();
+  await expect(page.getByTestId(/^game-/).first()).toBeVisible();
   const faces = () =>
     page.evaluate(() => [...document.fonts].map(({ display, status }) => `${display} ${status}`));
   await expect
@@ -75,8 +68,8 @@ test("fonts that never arrive hold up neither words nor icons", async ({ page })
     .toEqual(new Set(["swap unloaded", "swap loading", "swap loaded"]));
 });
 
-test("every listed icon is in the font", async ({ page }) => {
-  await visitHome(page);
+test("every listed icon is in the font", async ({ page, server }) => {
+  await visitHome(page, server.url);
   const pictures = await page.evaluate((names) => {
     const icon = document.querySelector("[data-icon]");
     const draw = (text) => {
