@@ -100,7 +100,7 @@ function check(game: Game, settings: SetupSettings): Prepared | Blocked {
   const chains: SettledChain[] = [];
   const problems: Problem[] = [];
   const leading = planned.tasks.filter(({ step }) => !step.follows);
-  // A step that follows from others may be needed in every place, unless a limit says otherwise.
+  // Where exclusions can empty a following step, a limit on its leader keeps it from being needed.
   const following = planned.tasks.filter(({ step }) => step.follows && !isExcludable(step));
   problems.push(...shortagesOf(following));
   for (const chain of chainsOf(leading, planned.plan.limits)) {

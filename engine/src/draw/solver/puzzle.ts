@@ -72,6 +72,8 @@ export function puzzleOf(chain: Chain, effort: Effort, laid: readonly Component[
   for (const { step, places, candidates } of chain.tasks) {
     effort.spend((kinds.length * candidates.length) >> 6);
     const stepKinds = kinds.filter(({ pieces }) => candidates.includes(itemAt(pieces, 0)));
+    // Besides its candidates, a step may hold a piece that has been excluded since it was laid.
+    const held = new Set(step.pool.map((piece) => kindOf.get(piece)?.id));
     for (const alike of groupedBy(places, (place) => zonesOf(place, chain.limits).join("/"))) {
       const first = itemAt(alike, 0);
       const zones = zonesOf(first, chain.limits);
@@ -81,7 +83,7 @@ export function puzzleOf(chain: Chain, effort: Effort, laid: readonly Component[
         size: alike.length,
         seat: alike.every(({ seat }) => seat === first.seat) ? first.seat : 0,
         kinds: stepKinds,
-        quotas: groupsByKind.map((groups) => quotasOf(groups, zones)),
+        quotas: groupsByKind.map((groups, id) => (held.has(id) ? quotasOf(groups, zones) : [])),
       };
       cells.push(cell);
       for (const place of alike) cellOf.set(place, cell);
