@@ -111,7 +111,7 @@ export function ResultPage(props: Props): ReactNode {
   ];
   const jumpTo = (key: string): void => list.current?.jumpTo(key);
   const head: ListRow[] = [
-    { key: CONTROLS_TOP, estimate: 0, render: () => controls },
+    { key: CONTROLS_TOP, estimate: controls ? 300 : 0, render: () => controls },
     ...(lead ? [{ key: RESULT_TOP, estimate: panes.leadEstimate, render: () => lead }] : []),
   ];
   const bar = {

@@ -1,6 +1,7 @@
 import { ALL_HANDS, type SeatEntry, type Target, TURN_ORDER } from "@randomizer/engine";
 import chunk from "lodash/chunk";
-import { Fragment, type ReactNode } from "react";
+import isEqual from "lodash/isEqual";
+import { Fragment, memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCatalogueWords } from "../../i18n/catalogueWords";
@@ -25,7 +26,10 @@ interface Props {
 }
 
 /** Who starts, and a card for each seat in order of play. */
-export function Seats({ seats, room, pictureSize }: Props): ReactNode {
+export const Seats = memo(SeatCards, isEqual);
+
+// Every change lays the result out anew, so seats are compared by value.
+function SeatCards({ seats, room, pictureSize }: Props): ReactNode {
   const { t } = useTranslation();
   const starter = seats.find(({ turn }) => turn === 1)?.seat;
   const pieces = seats.flatMap(({ hands }) => hands.flatMap((hand) => hand.pieces));

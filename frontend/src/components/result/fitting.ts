@@ -1,5 +1,7 @@
+import memoize from "lodash/memoize";
+
 /** Widths in ems that err on the wide side, since a word that does not fit would break. */
-function emsOf(text: string): number {
+const emsOf = memoize((text: string): number => {
   let ems = 0;
   for (const letter of text) {
     if (letter > "\u1100") ems += 1;
@@ -9,11 +11,11 @@ function emsOf(text: string): number {
     else ems += letter < "a" ? 0.68 : 0.6;
   }
   return ems;
-}
+});
 
 /** The least width, in ems, at which no word of `texts` breaks and they take about `lines` lines. */
 export function leastEms(texts: readonly string[], lines: number): number {
-  const words = texts.flatMap((text) => text.split(" ").map(emsOf));
+  const words = texts.flatMap((text) => text.split(" ").map((word) => emsOf(word)));
   return Math.max(...words, emsOf(texts.join(" ")) / lines);
 }
 
