@@ -2,10 +2,10 @@ import { readFileSync } from "node:fs";
 import type { Game } from "@randomizer/engine";
 import { readGameFile } from "../catalogue/gameFile";
 
-/** The data file that the manual gives as its example. */
-export function guideFile(): unknown {
-  const guide = readFileSync(new URL("../../../docs/add-a-game.md", import.meta.url), "utf8");
-  return JSON.parse(/```json\n(.*?)```/s.exec(guide)?.[1] ?? "");
+/** The example on a page of the manual. By default, its complete data file. */
+export function guideFile(page = "add-a-game.md"): unknown {
+  const guide = readFileSync(new URL(`../../../docs/${page}`, import.meta.url), "utf8");
+  return JSON.parse(/```json\r?\n(.*?)```/s.exec(guide)?.[1] ?? "");
 }
 
 export function guideGame(): Game {

@@ -1,23 +1,21 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { test } from "node:test";
 import { readGameFile } from "../../catalogue/gameFile";
+import { guideFile } from "../../testing/guideGame";
 import { drawEmblem } from "../emblem";
-
-function exampleIn(page) {
-  const text = readFileSync(join(import.meta.dirname, "../../../../docs", page), "utf8");
-  return JSON.parse(/```json\r?\n(.*?)```/s.exec(text)[1]);
-}
 
 /** The manual's made-up game, with the artwork page's example as its first component. */
 function read(edit = () => {}) {
-  const [game, art] = [exampleIn("add-a-game.md"), exampleIn("artwork.md")];
+  const [game, art] = [guideFile(), guideFile("artwork.md")];
   const file = {
     ...game,
     ...art,
     emblems: { ...game.emblems, ...art.emblems },
-    components: [...art.components, ...game.components.filter(({ type }) => type !== "shore")],
+    components: [
+      ...art.components,
+      { ...structuredClone(art.components[0]), id: "reef" },
+      ...game.components.filter(({ type }) => type !== "shore"),
+    ],
   };
   edit(file);
   return readGameFile(file);
@@ -30,7 +28,7 @@ const face =
     (components[0].emblem.face = panels);
 
 test("a data file alone gives a game its own tiles", () => {
-  const { symbols, silhouettes } = exampleIn("artwork.md");
+  const { symbols, silhouettes } = guideFile("artwork.md");
   const picture = coveOf(read());
   const uses = ({ layers }) => picture.split(layers[0].path).length - 1;
   assert.deepEqual([silhouettes.shell, symbols.net, symbols.pearl].map(uses), [1, 1, 2]);
