@@ -10,7 +10,7 @@ import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 import { Tappable } from "../shared/Tappable";
 import { Columns } from "./Columns";
-import { countAbreast } from "./fitting";
+import { countAbreast, evenColumns } from "./fitting";
 import { Heading } from "./Heading";
 import { CELL_GAP, columnsFor, type Room } from "./measure";
 import { Piece } from "./Piece";
@@ -39,7 +39,7 @@ function SeatCards({ seats, room, pictureSize }: Props): ReactNode {
     pieces.length > 0
       ? columnsFor(pieces, Math.min(seats.length, room.width > 700 ? 4 : 2), room)
       : countAbreast(room.width, BARE_SEAT_WIDTH * room.textScale, CELL_GAP, seats.length);
-  const columns = Math.ceil(seats.length / Math.ceil(seats.length / abreast));
+  const columns = evenColumns(seats.length, abreast);
 
   return (
     <View testID="seats">
@@ -121,7 +121,13 @@ function Seat({ entry, pictureSize }: { entry: SeatEntry; pictureSize: number })
 const useStyles = themedStyles((colors) => ({
   card: { flexGrow: 1, paddingVertical: 2, borderRadius: 14, backgroundColor: colors.raised },
   starter: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
-  header: { flexDirection: "row", alignItems: "center", marginVertical: -4, paddingHorizontal: 10 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginVertical: -4,
+    paddingVertical: 6,
+    paddingHorizontal: 10,
+  },
   plainHeader: { paddingVertical: 6, paddingHorizontal: 10 },
   title: { flex: 1 },
   handTitle: { paddingHorizontal: 10 },

@@ -23,3 +23,8 @@ export function leastEms(texts: readonly string[], lines: number): number {
 export function countAbreast(width: number, cellWidth: number, gap: number, most: number): number {
   return Math.max(1, Math.min(most, Math.floor((width + gap) / (cellWidth + gap))));
 }
+
+/** The fewest columns that need no more lines than `most` do, so that five stand as three and two. */
+export function evenColumns(itemCount: number, most: number): number {
+  return Math.ceil(itemCount / Math.ceil(itemCount / most));
+}

@@ -8,6 +8,7 @@ import { AppText } from "../shared/AppText";
 import { Card } from "../shared/Card";
 import type { ListRow } from "../shared/WindowedList";
 import { Columns } from "./Columns";
+import { evenColumns } from "./fitting";
 import { Heading, Subheading } from "./Heading";
 import { cellWidthOf, columnsFor, fittedStrips, leastWidthOf, type Room } from "./measure";
 import { Notes } from "./Notes";
@@ -71,8 +72,8 @@ function mostCards({ width, textScale }: Room, count: number): number {
 }
 
 function listLines({ pieces, isOneColumn }: Extract<Row, { kind: "list" }>, room: Room): Line[] {
-  const count = isOneColumn ? 1 : columnsFor(pieces, mostCards(room, pieces.length), room);
-  return abreast(pieces, count, 60, (piece, index) => (
+  const most = isOneColumn ? 1 : columnsFor(pieces, mostCards(room, pieces.length), room);
+  return abreast(pieces, evenColumns(pieces.length, most), 60, (piece, index) => (
     <Piece key={index} piece={piece} shape="line" pictureSize={LINE_PICTURE * pictureScale(room)} />
   ));
 }
