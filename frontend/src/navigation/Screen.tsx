@@ -23,7 +23,12 @@ export function Screen({ title, action, children }: Props): ReactNode {
   const isFocused = useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} {...(!isFocused && COVERED)}>
-      <Header title={title} action={action} onBack={isHome ? undefined : navigation.goBack} />
+      <Header
+        role="banner"
+        title={title}
+        action={action}
+        onBack={isHome ? undefined : navigation.goBack}
+      />
       <View role="main" style={styles.main}>
         <StatusNotices />
         {children}

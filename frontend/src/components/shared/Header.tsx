@@ -10,17 +10,16 @@ interface Props {
   title: string;
   onBack?: () => void;
   action?: ReactNode;
+  /** A page has one banner, so a dialog's header takes no role. */
+  role?: "banner";
 }
 
-export function Header({ title, onBack, action }: Props): ReactNode {
+export function Header({ title, onBack, action, role }: Props): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View
-      role="banner"
-      style={[styles.header, { paddingTop: top, minHeight: HEADER_HEIGHT + top }]}
-    >
+    <View role={role} style={[styles.header, { paddingTop: top, minHeight: HEADER_HEIGHT + top }]}>
       <View style={styles.slot}>
         {onBack && <IconButton icon="arrow-back" label={t("app.back")} onPress={onBack} />}
       </View>
