@@ -11,8 +11,11 @@ export function findChromium(): string | undefined {
   return onPath ?? [chromium.executablePath()].find(existsSync);
 }
 
+/** A full Chromium loads its address bar's pages for every profile, at a second of CPU each. */
+const UNSEEN_UI = "WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess";
+
 export function launchOptions(): LaunchOptions {
-  return { executablePath: findChromium() };
+  return { executablePath: findChromium(), args: [`--disable-features=${UNSEEN_UI}`] };
 }
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
