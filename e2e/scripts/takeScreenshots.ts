@@ -29,7 +29,10 @@ async function draw(page: Page, gameId: string, extraPlayers: number): Promise<v
 }
 
 try {
-  await capture("home", {}, (page) => page.getByRole("checkbox", { name: "Gaia" }).tap());
+  await capture("home", {}, async (page) => {
+    await page.getByRole("checkbox", { name: "Gaia" }).tap();
+    await page.getByText("is now in Favorites").waitFor({ state: "hidden" });
+  });
   await capture("gaia-project", { colorScheme: "dark" }, (page) => draw(page, "gaia-project", 2));
   await capture("arnak-korean", { locale: "ko-KR" }, (page) =>
     draw(page, "lost-ruins-of-arnak", 1)
