@@ -41,8 +41,9 @@ async function tour({ app, page, server }, strings, inspect) {
     await app.setPlayers(4);
     await app.drawSeed(7);
     await expect(app.byId("seed")).toBeVisible();
-    await lookAtAll(gameId);
+    await look(gameId);
   }
+  await lookAtAll("the whole result");
   await app.press(app.pieces("faction").first());
   await lookAtDialog("piece", strings.app.close);
   await app.tap(strings.map.legend);

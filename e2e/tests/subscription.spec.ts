@@ -5,7 +5,7 @@ import { expect, test } from "./fixtures";
 
 test("a cancelled purchase changes nothing and shows a message", async ({ page, app }) => {
   await page.goto("/settings");
-  await app.switch("Purchases are cancelled").check();
+  await app.press(app.switch("Purchases are cancelled"));
   await app.tap("Subscribe");
   await expect(app.text("$0.99")).toBeVisible();
   await app.tap("Subscribe");
@@ -18,7 +18,7 @@ test("a cancelled purchase changes nothing and shows a message", async ({ page, 
 
 test("with no price the Paywall sells nothing, and a refusal says so", async ({ page, app }) => {
   await page.goto("/settings");
-  await app.switch("Store fails").check();
+  await app.press(app.switch("Store fails"));
   await app.tap("Subscribe");
   await expect(app.text("Couldn't get the price")).toBeVisible();
   await expect(app.button("Subscribe")).toBeDisabled();
