@@ -86,6 +86,7 @@ export class App {
     await this.showAll();
     const folded = this.byId("group").and(this.page.locator('[aria-expanded="false"]'));
     await expect(this.byId("group").first()).toBeVisible();
+    await expect(this.byId("rows-below")).toHaveCount(0);
     while (!(await this.byId(`exclude-${ids[0]}`).count())) await folded.first().press("Enter");
     for (const id of ids) await this.byId(`exclude-${id}`).press("Space");
     await this.page.setViewportSize(size);
