@@ -48,18 +48,23 @@ function redrawn(game: Game, drawn: Setup, index: number): Setup {
   }, drawn);
 }
 
-/** One number for everything that the engine makes of a game over many seeds and settings. */
+/** All that a player sees of a setup, however it is stored. Its link ends in a check of the result. */
+function shown(game: Game, setup: Setup): unknown[] {
+  const token = encodeShare(setup);
+  return [token, setup.sections, setup.seats, findClashes(setup), openShare(token, [game]).ok];
+}
+
+/** One number for a game's draws and redraws over many seeds and settings. */
 export function drawDigest(game: Game, seedCount: number): number {
   let digest = 0;
   for (let index = 0; index < seedCount; index++) {
     const draw = drawSetup(game, variedSettings(game, index), hashText(`seed ${index}`));
-    const turned = draw.ok && rotateSector(redrawn(game, draw.setup, index), index % 7);
-    const shared = turned && [
-      encodeShare(turned),
-      findClashes(turned),
-      openShare(encodeShare(turned), [game]),
-    ];
-    digest = hashText(JSON.stringify([digest, draw, shared]));
+    const outcome = draw.ok
+      ? [draw.setup, rotateSector(redrawn(game, draw.setup, index), index % 7)].map((setup) =>
+          shown(game, setup)
+        )
+      : draw.problems;
+    digest = hashText(JSON.stringify([digest, outcome]));
   }
   return digest;
 }
