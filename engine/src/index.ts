@@ -3,25 +3,25 @@ export { isSeed, type Label, MAX_SEED, timestampSchema } from "./model/primitive
 export type { Problem } from "./model/problem";
 export * from "./model/setup";
 
-export { type Fault, faultsOfIssues } from "./audit/audit";
-export { readGame } from "./audit/readGame";
-export { vetGame } from "./audit/vetGame";
+export { type Fault, faultsOfIssues } from "./catalogue/audit";
+export { readGame } from "./catalogue/readGame";
+export { vetGame } from "./catalogue/vetGame";
 
 export { checkSettings, drawSetup } from "./draw/drawSetup";
 export * from "./draw/exclusions";
 export type { Draw } from "./draw/finish";
 export { settingsInEffect } from "./draw/prepare";
-export { hashText } from "./draw/random";
-export { MAX_REDRAWS, redraw } from "./redraw/redraw";
+export { hashText } from "./random";
+export { MAX_REDRAWS, redraw } from "./edit/redraw";
 export {
-  boxesInPlay,
+  expansionsInPlay,
   choicesFor,
   DEFAULT_CHOICES,
   type OptionInPlay,
   optionsInPlay,
   playerRange,
   settingsFor,
-} from "./draw/settings";
+} from "./settings/situation";
 
 export { canDraw, rulesetNameOf, withEdition } from "./rulesets";
 export * from "./rulesets/exports";

@@ -57,7 +57,7 @@ const FAULTS = {
   "recipe.playOrder.0.seats: Lists each seat once": ({ recipe }) =>
     (recipe.playOrder = [{ when: { players: [3] }, seats: [1, 2, 2] }]),
   "recipe.steps.0.count: Deals more than 80": ({ recipe }) => (recipe.steps[0].count = 12),
-  "components: More than 2000 pieces": ({ components }) =>
+  "components: More than 2000 components": ({ components }) =>
     components.push(
       ...Array.from({ length: 100 }, (_, index) => ({
         ...components.at(-1),

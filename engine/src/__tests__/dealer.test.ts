@@ -3,7 +3,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { checkSettings, drawSetup, readGame } from "..";
 import { prepare } from "../draw/prepare";
-import { Random } from "../draw/random";
+import { Random } from "../random";
 import { Effort } from "../draw/solver/effort";
 import { Position } from "../draw/solver/position";
 import { playRareHand } from "../draw/solver/rareHand";
@@ -98,13 +98,13 @@ test("the method for rare hands is as fair as discarding is", async () => {
     const { game } = readGame(entry);
     const { tasks, solved } = prepare(game, settings).chains?.find((chain) => chain.solved) ?? {};
     if (!tasks?.length || tasks[0].step.key !== "step0") return;
-    const { puzzle, leeway } = solved;
+    const { puzzle, allowedBreaks } = solved;
     const kindOf = (id) =>
-      puzzle.kinds.findIndex(({ pieces }) => pieces.some((piece) => piece.id === id));
+      puzzle.kinds.findIndex(({ components }) => components.some((piece) => piece.id === id));
     const legal = new Set(legalDeals(game, settings).map((deal) => handIn(deal, "step0")));
     const hands = range(1, 400).map((seed) => {
-      const position = new Position(puzzle, leeway, new Effort());
-      const cells = tasks[0].places.map((place) => position.cellOf(place));
+      const position = new Position(puzzle, allowedBreaks, new Effort());
+      const cells = tasks[0].places.map((place) => position.placeGroupOf(place));
       return playRareHand(position, cells, new Random(seed, "")).map(([, kind]) => kind.id);
     });
     assertEven(

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { canDraw, checkSettings, drawSetup, readGame } from "..";
-import { Random } from "../draw/random";
+import { Random } from "../random";
 import { entryOf, gameOf, settingsOf } from "./support/madeUpGame";
 
 const range = (count) => Array.from({ length: count }, (_, index) => index + 1);

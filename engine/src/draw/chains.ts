@@ -1,10 +1,10 @@
 import { itemAt } from "../lists";
 import type { Component } from "../model/game";
 import type { Problem } from "../model/problem";
-import type { Place, Table } from "./plan";
-import { Random } from "./random";
+import type { Place, Deal } from "../model/plan";
+import { Random } from "../random";
 import { shortagesOf } from "./shortages";
-import { Dealer, leastLeeway } from "./solver/dealer";
+import { Dealer, fewestBreaks } from "./solver/dealer";
 import { Effort, GaveUp } from "./solver/effort";
 import { type Puzzle, puzzleOf } from "./solver/puzzle";
 import type { Chain, Task } from "./task";
@@ -12,7 +12,7 @@ import type { Chain, Task } from "./task";
 /** A chain that every seed can deal. One step under no limit needs no puzzle. */
 export interface SettledChain {
   tasks: readonly Task[];
-  solved?: { puzzle: Puzzle; leeway: readonly number[] };
+  solved?: { puzzle: Puzzle; allowedBreaks: readonly number[] };
 }
 
 /** Decides, for all seeds at once, whether a chain can be dealt, and which optional steps with it. */
@@ -52,8 +52,8 @@ function solve(chain: Chain, effort: Effort): SettledChain | undefined {
   if (shortagesOf(tasks).length > 0) return undefined;
   if (tasks.length <= 1 && limits.length === 0) return { tasks };
   const puzzle = puzzleOf(chain, effort);
-  const leeway = countsSuffice(chain) ? [0] : leastLeeway(puzzle, effort);
-  return leeway && { tasks, solved: { puzzle, leeway } };
+  const allowedBreaks = countsSuffice(chain) ? [0] : fewestBreaks(puzzle, effort);
+  return allowedBreaks && { tasks, solved: { puzzle, allowedBreaks } };
 }
 
 /** Blames the first step that cannot be dealt along with those before it. */
@@ -71,26 +71,30 @@ function problemsOf({ tasks, limits }: Chain, effort: Effort): Problem[] {
 
 export function dealChain(
   { tasks, solved }: SettledChain,
-  table: Table,
+  deal: Deal,
   seed: number,
   effort = new Effort()
 ): void {
-  const dealer = solved && new Dealer(solved.puzzle, solved.leeway, effort);
+  const dealer = solved && new Dealer(solved.puzzle, solved.allowedBreaks, effort);
   for (const { step, stream, places, candidates } of tasks) {
     const random = new Random(seed, stream);
-    if (step.method === "place") lay(table, places, candidates);
-    else if (!dealer) lay(table, places, random.sample(candidates, places.length));
+    if (step.method === "place") fillPlaces(deal, places, candidates);
+    else if (!dealer) fillPlaces(deal, places, random.sample(candidates, places.length));
     else {
       const openings = places.map((place) => ({ place, candidates }));
-      lay(table, places, dealer.deal(openings, random));
+      fillPlaces(deal, places, dealer.deal(openings, random));
     }
   }
 }
 
-export function lay(table: Table, places: readonly Place[], pieces: readonly Component[]): void {
+export function fillPlaces(
+  deal: Deal,
+  places: readonly Place[],
+  components: readonly Component[]
+): void {
   places.forEach(({ key, index }, order) => {
-    const dealt = table.get(key) ?? [];
-    dealt[index] = pieces[order];
-    table.set(key, dealt);
+    const dealt = deal.get(key) ?? [];
+    dealt[index] = components[order];
+    deal.set(key, dealt);
   });
 }

@@ -4,7 +4,7 @@ import type { Problem } from "../model/problem";
 import type { SetupSettings } from "../model/setup";
 import { dealChain } from "./chains";
 import { type Draw, finish } from "./finish";
-import type { Table } from "./plan";
+import type { Deal } from "../model/plan";
 import { blockedBy, prepare, type Prepared } from "./prepare";
 
 /** Every reason why these settings cannot be drawn. If there is none, every seed succeeds. */
@@ -20,7 +20,7 @@ export function drawSetup(game: Game, settings: SetupSettings, seed: number): Dr
 
 export function drawPrepared(prepared: Prepared, seed: number): Draw {
   if (!isSeed(seed)) return blockedBy({ kind: "badSeed" });
-  const table: Table = new Map();
-  for (const chain of prepared.chains) dealChain(chain, table, seed);
-  return finish(prepared, table, { seed: seed >>> 0, redraws: [] });
+  const deal: Deal = new Map();
+  for (const chain of prepared.chains) dealChain(chain, deal, seed);
+  return finish(prepared, deal, { seed: seed >>> 0, redraws: [] });
 }

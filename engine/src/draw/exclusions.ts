@@ -3,11 +3,11 @@ import type { Component, Game } from "../model/game";
 import type { Problem } from "../model/problem";
 import type { SetupSettings } from "../model/setup";
 import { checkSettings } from "./drawSetup";
-import { isExcludable, type Step } from "./plan";
+import { isExcludable, type Step } from "../model/plan";
 import { excludableIds, planFor } from "./prepare";
-import { situationOf, withRevisions } from "./settings";
+import { situationOf, withRevisions } from "../settings/situation";
 
-/** The pieces that these settings could draw and a host may exclude, in catalogue order. */
+/** The components that these settings could draw and a host may exclude, in catalogue order. */
 export function excludableComponents(game: Game, settings: SetupSettings): Component[] {
   const planned = planFor(game, settings);
   const ids = planned ? excludableIds(planned.plan) : new Set();
@@ -21,7 +21,7 @@ export interface Excludable {
   alsoFor: string[];
 }
 
-/** The same pieces by the type that a shortage would name. */
+/** The same components by the type that a shortage would name. */
 export function exclusionGroups(
   game: Game,
   settings: SetupSettings
@@ -33,16 +33,16 @@ export function exclusionGroups(
     const isNarrow = ({ type, ids }: (typeof own)[number]): boolean =>
       pools.some((other) => other.type === type && other.ids.size > ids.size);
     const alsoFor = own.filter(isNarrow).map(({ key }) => key);
-    const piece = { component, copies: Number(component.attrs.copies ?? 1), alsoFor };
-    return own.slice(0, 1).map(({ type }) => ({ type, piece }));
+    const excludable = { component, copies: Number(component.attrs.copies ?? 1), alsoFor };
+    return own.slice(0, 1).map(({ type }) => ({ type, excludable }));
   });
   return groupedBy(entries, ({ type }) => type).map((group) => ({
     type: itemAt(group, 0).type,
-    pieces: group.map(({ piece }) => piece),
+    pieces: group.map(({ excludable }) => excludable),
   }));
 }
 
-/** Letting a revised piece back in also drops the exclusion that it inherited. */
+/** Letting a revised component back in also drops the exclusion that it inherited. */
 export function withExclusions(
   game: Game,
   excludedIds: readonly string[],
@@ -63,7 +63,7 @@ export interface Shortage {
   cause: "exclusions" | "options" | "boxes";
   /** How many each seat is offered, where that is several. */
   perSeat?: number;
-  /** How many more the boxes hold for smaller games, and the most players that any of them takes. */
+  /** How many more the expansions hold for smaller games, and the most players that any of them takes. */
   tooSmall?: { count: number; maxPlayers: number };
 }
 
@@ -71,9 +71,9 @@ export interface Shortage {
 export function explainShortages(game: Game, settings: SetupSettings): Shortage[] {
   const problems = checkSettings(game, settings);
   if (problems.length === 0) return [];
-  const withAllPieces = { ...settings, excludedComponentIds: [] };
-  const unexcluded = checkSettings(game, withAllPieces);
-  const byDefault = checkSettings(game, { ...withAllPieces, options: undefined });
+  const withAllComponents = { ...settings, excludedComponentIds: [] };
+  const unexcluded = checkSettings(game, withAllComponents);
+  const byDefault = checkSettings(game, { ...withAllComponents, options: undefined });
   const steps = planFor(game, settings)?.plan.steps ?? [];
 
   return problems.map((problem): Shortage => {
@@ -93,10 +93,12 @@ export function explainShortages(game: Game, settings: SetupSettings): Shortage[
 }
 
 function tooSmallOf(game: Game, settings: SetupSettings, type: string): Shortage["tooSmall"] {
-  const { boxIds, playerCount } = situationOf(game, settings);
+  const { expansionIds, playerCount } = situationOf(game, settings);
   const sizes = game.components
     .filter(
-      (piece) => piece.type === type && (!piece.expansionId || boxIds.includes(piece.expansionId))
+      (component) =>
+        component.type === type &&
+        (!component.expansionId || expansionIds.includes(component.expansionId))
     )
     .map(({ attrs }) => Number(attrs.maxPlayers ?? playerCount))
     .filter((maxPlayers) => maxPlayers < playerCount);

@@ -4,15 +4,15 @@ import type { Problem } from "../model/problem";
 import type { SetupSettings } from "../model/setup";
 import { rulesetOf } from "../rulesets";
 import { type SettledChain, settleChain } from "./chains";
-import { isExcludable, type Plan } from "./plan";
-import { poolsFor } from "./pools";
+import { isExcludable, type Plan } from "../model/plan";
+import { poolsFor } from "../settings/pools";
 import {
   optionsInEffect,
   otherExpansionIds,
   playerRange,
   situationOf,
   withRevisions,
-} from "./settings";
+} from "../settings/situation";
 import { shortagesOf } from "./shortages";
 import { Effort, MAX_EFFORT } from "./solver/effort";
 import { chainsOf, type Task, tasksFor } from "./task";

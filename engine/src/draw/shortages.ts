@@ -1,12 +1,14 @@
 import { itemAt, sum } from "../lists";
 import type { Problem } from "../model/problem";
-import { firstOfEachGroup, sharePieces, type Task } from "./task";
+import { firstOfEachGroup, shareComponents, type Task } from "./task";
 
 /** What counting alone shows to be missing. */
 export function shortagesOf(tasks: readonly Task[]): Problem[] {
   const problems: Problem[] = [];
   for (const task of tasks) {
-    const sharers = tasks.filter((other) => other === task || sharePieces(other.step, task.step));
+    const sharers = tasks.filter(
+      (other) => other === task || shareComponents(other.step, task.step)
+    );
     if (sharers[0] === task) problems.push(...shortagesOfType(sharers));
   }
   return problems;
@@ -14,19 +16,21 @@ export function shortagesOf(tasks: readonly Task[]): Problem[] {
 
 /** Checks tasks that draw on one type: the plain count first, then the finer ones. */
 function shortagesOfType(tasks: readonly Task[]): Problem[] {
-  const { step, pieces } = itemAt(tasks, 0);
+  const { step, components } = itemAt(tasks, 0);
   const need = sum(tasks.map(({ places }) => places.length));
-  const have = pieces.length >= need ? need : new Set(tasks.flatMap((task) => task.pieces)).size;
+  const have =
+    components.length >= need ? need : new Set(tasks.flatMap((task) => task.components)).size;
   if (have < need) return [{ kind: "notEnough", type: step.type, need, have }];
   return tasks.map(finerShortageOf).filter((problem) => problem !== undefined);
 }
 
-function finerShortageOf({ step, pieces, places }: Task): Problem | undefined {
+function finerShortageOf({ step, components, places }: Task): Problem | undefined {
   const { type, key } = step;
   const need = places.length;
-  if (pieces.length < need) return { kind: "notEnoughFor", type, key, need, have: pieces.length };
+  if (components.length < need)
+    return { kind: "notEnoughFor", type, key, need, have: components.length };
   const group = step.distinctBy ?? step.bundledBy;
   if (!group) return undefined;
-  const have = firstOfEachGroup(pieces, group).length;
+  const have = firstOfEachGroup(components, group).length;
   return have < need ? { kind: "notEnoughGroups", type, group, need, have } : undefined;
 }

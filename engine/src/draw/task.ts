@@ -1,6 +1,6 @@
 import { groupedBy, itemAt } from "../lists";
 import type { Component } from "../model/game";
-import { distinct, isExcludable, type Limit, type Place, type Step } from "./plan";
+import { distinct, isExcludable, type Limit, type Place, type Step } from "../model/plan";
 
 /** A step, made concrete for one player count and one set of exclusions. */
 export interface Task {
@@ -9,8 +9,8 @@ export interface Task {
   stream: string;
   places: readonly Place[];
   /** The step's pool, less exclusions. */
-  pieces: readonly Component[];
-  /** What the dealer chooses among: the pieces, or the first piece of each bundle. */
+  components: readonly Component[];
+  /** What the dealer chooses among: the components, or the first component of each bundle. */
   candidates: readonly Component[];
 }
 
@@ -22,30 +22,30 @@ export interface Chain {
 
 export function tasksFor(step: Step, playerCount: number, excluded: ReadonlySet<string>): Task[] {
   const { key, count, toSeats, bundledBy } = step;
-  const pieces =
+  const components =
     excluded.size > 0 && isExcludable(step)
       ? step.pool.filter(({ id }) => !excluded.has(id))
       : step.pool;
-  const candidates = bundledBy ? firstOfEachGroup(pieces, bundledBy) : pieces;
+  const candidates = bundledBy ? firstOfEachGroup(components, bundledBy) : components;
   const places: Place[] = [];
   for (let index = 0; index < (toSeats ? count * playerCount : count); index++) {
     places.push({ key, seat: toSeats ? 1 + Math.floor(index / count) : 0, index });
   }
-  if (!step.ownSet) return [{ step, stream: key, places, pieces, candidates }];
+  if (!step.ownSet) return [{ step, stream: key, places, components, candidates }];
   return groupedBy(places, ({ seat }) => seat).map((own, index) => ({
     step,
     stream: `${key} ${index + 1}`,
     places: own,
-    pieces,
+    components,
     candidates,
   }));
 }
 
-export function firstOfEachGroup(pieces: readonly Component[], attr: string): Component[] {
-  return groupedBy(pieces, ({ attrs }) => attrs[attr]).map((group) => itemAt(group, 0));
+export function firstOfEachGroup(components: readonly Component[], attr: string): Component[] {
+  return groupedBy(components, ({ attrs }) => attrs[attr]).map((group) => itemAt(group, 0));
 }
 
-export function sharePieces(a: Step, b: Step): boolean {
+export function shareComponents(a: Step, b: Step): boolean {
   return a.type === b.type && isExcludable(a) && isExcludable(b);
 }
 
@@ -55,7 +55,7 @@ export function chainsOf(tasks: readonly Task[], planLimits: readonly Limit[] = 
     if (step.distinctBy) limits.push(distinct("other", step.distinctBy, [step.key]));
   }
   const areTied = (a: Step, b: Step): boolean =>
-    sharePieces(a, b) ||
+    shareComponents(a, b) ||
     planLimits.some(({ keys }) => keys.includes(a.key) && keys.includes(b.key));
 
   let groups: Task[][] = [];

@@ -15,10 +15,10 @@ export const conditionSchema = v.strictObject({
 
 export type Condition = v.InferOutput<typeof conditionSchema>;
 
-/** What settings come to once boxes that lack their base, and hidden options, are discounted. */
+/** What settings come to once expansions that lack their base, and hidden options, are discounted. */
 export interface Situation {
   playerCount: number;
-  boxIds: readonly string[];
+  expansionIds: readonly string[];
   /** Every option of the game, defaults included. */
   options: ReadonlyMap<string, string>;
 }
@@ -26,7 +26,7 @@ export interface Situation {
 export function holds(condition: Condition | undefined, situation: Situation): boolean {
   if (!condition) return true;
   const { players, withAny, withAll = [], without = [], options = {} } = condition;
-  const isOn = (id: string): boolean => situation.boxIds.includes(id);
+  const isOn = (id: string): boolean => situation.expansionIds.includes(id);
   return (
     (players?.includes(situation.playerCount) ?? true) &&
     (withAny?.some(isOn) ?? true) &&

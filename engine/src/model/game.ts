@@ -15,15 +15,15 @@ import { recipeSchema } from "./recipe";
 import { viewSchema } from "./view";
 
 /** Copies count too. */
-export const MAX_PIECES = 2000;
+export const MAX_COMPONENTS = 2000;
 
 const expansionSchema = v.object({
   id: idSchema,
   gameId: idSchema,
   ...labelSchema.entries,
-  /** This player count, and every higher one, needs this box. */
+  /** This player count, and every higher one, needs this expansion. */
   neededFromPlayers: v.optional(playerCountSchema),
-  /** Nothing is drawn from this box while that one is off. */
+  /** Nothing is drawn from this expansion while that one is off. */
   requiresExpansionId: v.optional(idSchema),
 });
 
@@ -33,7 +33,7 @@ const componentSchema = v.object({
   expansionId: v.nullish(idSchema, null),
   type: keySchema,
   ...labelSchema.entries,
-  /** What the piece does or needs, where its name does not say. */
+  /** What the component does or needs, where its name does not say. */
   detail: optionalTextSchema,
   detailKo: optionalTextSchema,
   imageUrl: v.string(),
@@ -54,9 +54,9 @@ const optionSchema = v.object({
 
 const termSchema = v.object({
   ...labelSchema.entries,
-  /** These pieces have no printed names, so their `name` only describes them. */
+  /** These components have no printed names, so their `name` only describes them. */
   unnamed: v.optional(v.boolean()),
-  /** A result leaves these pieces' details to their sheets. */
+  /** A result leaves these components' details to their sheets. */
   brief: v.optional(v.boolean()),
 });
 
@@ -107,7 +107,7 @@ export const listingSchema = v.object({
 export const gameSchema = v.object({
   ...listingSchema.entries,
   expansions: v.pipe(v.array(expansionSchema), v.maxLength(100)),
-  components: v.pipe(v.array(componentSchema), v.maxLength(MAX_PIECES)),
+  components: v.pipe(v.array(componentSchema), v.maxLength(MAX_COMPONENTS)),
   /** Plural names of component types, and of groups such as Gaia Project's boards. */
   terms: v.optional(v.record(keySchema, termSchema), () => ({})),
   /** In the order that the table is set up. */

@@ -4,14 +4,14 @@ export type RuleName =
 /** Why nothing can be drawn, or redrawn. Problems are data; the app words them. */
 export type Problem =
   | { kind: "notEnough"; type: string; need: number; have: number }
-  /** The type has enough pieces, but too few of them suit the step `key`. */
+  /** The type has enough components, but too few of them suit the step `key`. */
   | { kind: "notEnoughFor"; type: string; key: string; need: number; have: number }
-  /** The pieces left span too few boards, pairs or the like. */
+  /** The components left span too few boards, pairs or the like. */
   | { kind: "notEnoughGroups"; type: string; group: string; need: number; have: number }
   | { kind: "noLegalDeal"; type: string; rule: RuleName }
   /** The search gave up, so a legal deal may or may not exist. */
   | { kind: "tooTangled"; type: string }
-  /** A redraw found every other piece in play or excluded, or else ruled out by those that stay. */
+  /** A redraw found every other component in play or excluded, or else ruled out by those that stay. */
   | { kind: "noOtherLeft" | "noOtherFits"; type: string }
   | { kind: "playerCount"; min: number; max: number }
   | { kind: "tooManyRedraws"; max: number }

@@ -13,20 +13,20 @@ const recipeStepSchema = v.strictObject({
   when: v.optional(conditionSchema),
   to: v.picklist(["table", "seats"]),
   count: wholeNumber(0, 50),
-  /** Adds one piece per player to `count`. */
+  /** Adds one component per player to `count`. */
   plusPlayers: v.optional(v.boolean()),
   where: v.optional(attrsSchema),
   optional: v.optional(v.boolean()),
   bundledBy: v.optional(keySchema),
   banned: v.optional(idPairsSchema),
   avoided: v.optional(idPairsSchema),
-  /** Every seat has a set of these pieces to itself. */
+  /** Every seat has a set of these components to itself. */
   ownSet: v.optional(v.boolean()),
-  /** Dealt only to a seat whose other pieces lack this attribute, with a value that no seat has. */
+  /** Dealt only to a seat whose other components lack this attribute, with a value that no seat has. */
   supplies: v.optional(keySchema),
 });
 
-/** How play goes round: by an attribute of the seats' pieces, or through the seats as listed. */
+/** How play goes round: by an attribute of the seats' components, or through the seats as listed. */
 const playOrderSchema = v.union([
   v.strictObject({ when: v.optional(conditionSchema), by: keySchema }),
   v.strictObject({ when: v.optional(conditionSchema), seats: v.array(playerCountSchema) }),

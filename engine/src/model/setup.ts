@@ -25,7 +25,7 @@ const settingsSchema = v.object({
 export const choicesSchema = v.object({
   playerCount: playerCountSchema,
   disabledExpansionIds: idsSchema,
-  /** The boxes that there were when the host last chose among them. */
+  /** The expansions that there were when the host last chose among them. */
   knownExpansionIds: v.optional(idsSchema),
   excludedComponentIds: idsSchema,
   options: v.fallback(v.optional(optionValuesSchema), undefined),
@@ -60,7 +60,7 @@ const setupSchema = v.object({
   dataVersion: dataVersionSchema,
   seed: wholeNumber(0, MAX_SEED),
   settings: settingsSchema,
-  /** Lets a link name the boxes that are off, when those are fewer. */
+  /** Lets a link name the expansions that are off, when those are fewer. */
   disabledExpansionIds: idsSchema,
   sections: v.array(sectionSchema),
   seats: v.array(seatSchema),
@@ -92,7 +92,7 @@ export type SetupResult = v.InferOutput<typeof resultSchema>;
 export const ALL_HANDS = "seats";
 export const TURN_ORDER = "turnOrder";
 
-/** A list of pieces, with the seat that holds it. */
+/** A list of components, with the seat that holds it. */
 export interface Hand extends Section {
   seat?: number;
 }

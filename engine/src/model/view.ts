@@ -4,7 +4,7 @@ import { idSchema, keySchema, labelSchema, optionalTextSchema, wholeNumber } fro
 
 const titleEntries = { name: optionalTextSchema, nameKo: optionalTextSchema };
 
-/** The next `count` pieces that a step dealt, or all that are left. */
+/** The next `count` components that a step dealt, or all that are left. */
 const takeSchema = v.strictObject({ key: keySchema, count: v.optional(wholeNumber(1, 80)) });
 
 const blockEntries = {
@@ -19,7 +19,7 @@ const blockSchema = v.variant("shape", [
   v.strictObject({
     shape: v.literal("list"),
     ...blockEntries,
-    /** The first piece stands at the bottom. */
+    /** The first component stands at the bottom. */
     upward: v.optional(v.boolean()),
   }),
   v.strictObject({
@@ -29,9 +29,9 @@ const blockSchema = v.variant("shape", [
     /** A short row stands on top, spread over the columns. */
     shortRowOnTop: v.optional(v.boolean()),
   }),
-  /** Repeats `take` until the pieces run out. */
+  /** Repeats `take` until the components run out. */
   v.strictObject({ shape: v.literal("sets"), ...blockEntries }),
-  /** Every piece of the type in a row, in the order of an attribute, with the drawn ones marked. */
+  /** Every component of the type in a row, in the order of an attribute, with the drawn ones marked. */
   v.strictObject({ shape: v.literal("marks"), ...blockEntries, along: keySchema }),
 ]);
 

@@ -3,7 +3,7 @@ import { ageOfInnovation } from "./age-of-innovation";
 import { arnak } from "./arnak";
 import { gaiaProject } from "./gaia-project";
 import { recipe } from "./recipe";
-import type { Ruleset } from "./ruleset";
+import type { Ruleset } from "../model/ruleset";
 
 const RULESETS = new Map<string, Ruleset>([
   ["age-of-innovation", ageOfInnovation],

@@ -1,7 +1,7 @@
 import { drawPrepared } from "../draw/drawSetup";
 import { prepare, type Prepared } from "../draw/prepare";
-import { redraw, redrawKeysOf } from "../redraw/redraw";
-import { optionsInEffect, otherExpansionIds, settingsFor } from "../draw/settings";
+import { redraw, redrawKeysOf } from "../edit/redraw";
+import { optionsInEffect, otherExpansionIds, settingsFor } from "../settings/situation";
 import type { Game } from "../model/game";
 import type { Setup, SetupSettings } from "../model/setup";
 import { canDraw } from "../rulesets";
@@ -39,7 +39,7 @@ export function openShare(token: string, games: readonly Game[]): OpenedShare {
     : { ok: false, reason: isFirstFormat ? "olderData" : "drawsDifferently", settings };
 }
 
-/** Leaves out the boxes, pieces, options and values that the game does not have. */
+/** Leaves out the expansions, components, options and values that the game does not have. */
 function settingsOf(share: Share, game: Game): SetupSettings {
   const { playerCount, listed, expansionIds, excludedComponentIds } = share;
   const disabledExpansionIds =

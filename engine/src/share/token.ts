@@ -1,4 +1,4 @@
-import { hashText } from "../draw/random";
+import { hashText } from "../random";
 
 export const MAX_TOKEN_LENGTH = 8192;
 export const FORMAT = 2;
@@ -17,7 +17,7 @@ export interface Share {
   dataVersion: number;
   playerCount: number;
   seed: number;
-  /** Whether `expansionIds` names the boxes that are on or those that are off. */
+  /** Whether `expansionIds` names the expansions that are on or those that are off. */
   listed: "on" | "off";
   expansionIds: string[];
   excludedComponentIds: string[];

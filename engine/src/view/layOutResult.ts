@@ -1,4 +1,4 @@
-import { situationOf } from "../draw/settings";
+import { situationOf } from "../settings/situation";
 import { itemAt, range, unique } from "../lists";
 import { holds, type Situation } from "../model/condition";
 import type { Game } from "../model/game";

@@ -1,4 +1,4 @@
-import { situationOf } from "../draw/settings";
+import { situationOf } from "../settings/situation";
 import { holds } from "../model/condition";
 import type { Game, Note } from "../model/game";
 import { handsOf, type Setup } from "../model/setup";

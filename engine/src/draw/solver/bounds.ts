@@ -4,29 +4,29 @@ import type { Position } from "./position";
 import type { Kind } from "./puzzle";
 
 /**
- * No fewer than the ways to fill the open places of these cells. Each of its two figures is the
- * exact count under looser rules, so a bound is never below the sum of the bounds one move on.
+ * An upper bound on the ways to fill these open places. Both figures are exact counts under looser
+ * rules, so a bound is never less than the sum of the bounds after each next move.
  */
 export function boundOn(position: Position, demands: readonly Demand[]): number {
   const open = demands
-    .filter(({ cell }) => position.openIn(cell) > 0)
-    .map(({ cell, kinds }) => ({
-      count: position.openIn(cell),
-      kinds: kinds.filter((kind) => position.allows(cell, kind)),
+    .filter(({ placeGroup }) => position.openIn(placeGroup) > 0)
+    .map(({ placeGroup, kinds }) => ({
+      count: position.openIn(placeGroup),
+      kinds: kinds.filter((kind) => position.allows(placeGroup, kind)),
     }));
-  const cellByCell = open.reduce(
+  const oneByOne = open.reduce(
     (ways, { count, kinds }) => ways * arrangements(position, kinds, count),
     1
   );
-  if (open.length < 2) return cellByCell;
+  if (open.length < 2) return oneByOne;
   const allKinds = unique(open.flatMap(({ kinds }) => kinds));
   const allAtOnce = arrangements(position, allKinds, sum(open.map(({ count }) => count)));
-  return Math.min(cellByCell, allAtOnce);
+  return Math.min(oneByOne, allAtOnce);
 }
 
-/** The ways to line up `count` pieces of these kinds within their shared quotas. */
+/** The ways to line up `count` components of these kinds within their shared quotas. */
 function arrangements(position: Position, kinds: readonly Kind[], count: number): number {
-  // By number of pieces: the ways to choose them from the groups so far.
+  // By number of components: the ways to choose them from the groups so far.
   const choices = new Array<number>(count + 1).fill(0).fill(1, 0, 1);
   for (const group of groupedBy(kinds, ({ sharedQuota }) => sharedQuota)) {
     const { sharedQuota } = itemAt(group, 0);

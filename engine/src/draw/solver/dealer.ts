@@ -1,7 +1,7 @@
 import { itemAt } from "../../lists";
 import type { Component } from "../../model/game";
-import type { Place } from "../plan";
-import type { Random } from "../random";
+import type { Place } from "../../model/plan";
+import type { Random } from "../../random";
 import type { Effort } from "./effort";
 import { type Move, Position } from "./position";
 import type { Puzzle } from "./puzzle";
@@ -11,34 +11,37 @@ import { canFinish } from "./search";
 /** Changing this changes draws. The tightest built-in pool accepts one hand in ten. */
 const MAX_DISCARDS = 40;
 
-/** A place to fill, and the pieces that its step may draw. */
+/** A place to fill, and the components that its step may draw. */
 export interface Opening {
   place: Place;
   candidates: readonly Component[];
 }
 
-export type Laid = readonly (readonly [place: Place, piece: Component])[];
+export type Laid = readonly (readonly [place: Place, component: Component])[];
 
-/** Deals one chain, hand by hand, around any pieces that are `laid` already. */
+/** Deals one chain, hand by hand, around any components that are `laid` already. */
 export class Dealer {
   private readonly position: Position;
   private readonly taken = new Set<Component>();
 
-  constructor(puzzle: Puzzle, leeway: readonly number[], effort: Effort, laid: Laid = []) {
-    this.position = new Position(puzzle, leeway, effort);
-    for (const [place, piece] of laid) {
-      this.position.play(this.position.moveOf(place, piece));
-      this.taken.add(piece);
+  constructor(puzzle: Puzzle, allowedBreaks: readonly number[], effort: Effort, laid: Laid = []) {
+    this.position = new Position(puzzle, allowedBreaks, effort);
+    for (const [place, component] of laid) {
+      this.position.play(this.position.moveOf(place, component));
+      this.taken.add(component);
     }
   }
 
   canFinish(): boolean {
-    const { cells } = this.position.puzzle;
-    return cells.every((cell) => this.position.openIn(cell) === 0) || canFinish(this.position);
+    const { placeGroups } = this.position.puzzle;
+    return (
+      placeGroups.every((placeGroup) => this.position.openIn(placeGroup) === 0) ||
+      canFinish(this.position)
+    );
   }
 
-  fits(place: Place, piece: Component): boolean {
-    return this.position.allows(...this.position.moveOf(place, piece));
+  fits(place: Place, component: Component): boolean {
+    return this.position.allows(...this.position.moveOf(place, component));
   }
 
   /** Every hand that is legal, and leaves the rest of the chain possible, is equally likely. */
@@ -48,11 +51,11 @@ export class Dealer {
       hand = this.tryHand(openings, random);
     }
     hand ??= this.dealRareHand(openings, random);
-    for (const piece of hand) this.taken.add(piece);
+    for (const component of hand) this.taken.add(component);
     return hand;
   }
 
-  /** Mending a hand piece by piece would be quicker than discarding it, but would favour some. */
+  /** Repairing an illegal hand would be quicker than discarding it, but would favour some hands. */
   private tryHand(openings: readonly Opening[], random: Random): Component[] | undefined {
     const hand: Component[] = [];
     const moves: Move[] = [];
@@ -60,11 +63,11 @@ export class Dealer {
     let bag: Component[] = [];
     for (const { place, candidates } of openings) {
       if (candidates !== source) bag = this.freeAmong((source = candidates));
-      const piece = random.takeFrom(bag);
-      const move = this.position.moveOf(place, piece);
-      if (hand.includes(piece) || !this.position.allows(move[0], move[1])) break;
+      const component = random.takeFrom(bag);
+      const move = this.position.moveOf(place, component);
+      if (hand.includes(component) || !this.position.allows(move[0], move[1])) break;
       this.position.play(move);
-      hand.push(piece);
+      hand.push(component);
       moves.push(move);
     }
     if (hand.length === openings.length && this.canFinish()) return hand;
@@ -73,16 +76,18 @@ export class Dealer {
   }
 
   private dealRareHand(openings: readonly Opening[], random: Random): Component[] {
-    const cells = openings.map(({ place }) => this.position.cellOf(place));
-    const bags = this.position.puzzle.kinds.map(({ pieces }) => this.freeAmong(pieces));
-    return playRareHand(this.position, cells, random).map(([, kind]) =>
+    const placeGroups = openings.map(({ place }) => this.position.placeGroupOf(place));
+    const bags = this.position.puzzle.kinds.map(({ components }) => this.freeAmong(components));
+    return playRareHand(this.position, placeGroups, random).map(([, kind]) =>
       random.takeFrom(itemAt(bags, kind.id))
     );
   }
 
-  private freeAmong(pieces: readonly Component[]): Component[] {
-    this.position.effort.spend(pieces.length >> 3);
-    return this.taken.size === 0 ? pieces.slice() : pieces.filter((one) => !this.taken.has(one));
+  private freeAmong(components: readonly Component[]): Component[] {
+    this.position.effort.spend(components.length >> 3);
+    return this.taken.size === 0
+      ? components.slice()
+      : components.filter((one) => !this.taken.has(one));
   }
 }
 
@@ -90,17 +95,22 @@ export class Dealer {
  * By limit: how often it may be broken. That is never for a rule, and as seldom as can be for
  * advice, the earlier advice first. Undefined if no deal keeps even the rules.
  */
-export function leastLeeway(puzzle: Puzzle, effort: Effort, laid: Laid = []): number[] | undefined {
+export function fewestBreaks(
+  puzzle: Puzzle,
+  effort: Effort,
+  laid: Laid = []
+): number[] | undefined {
   const { limits } = puzzle.chain;
-  const works = (leeway: number[]): boolean => new Dealer(puzzle, leeway, effort, laid).canFinish();
+  const works = (allowedBreaks: number[]): boolean =>
+    new Dealer(puzzle, allowedBreaks, effort, laid).canFinish();
   const none = limits.map(() => 0);
   if (works(none)) return none;
 
-  const leeway = limits.map(({ isAdvice }) => (isAdvice ? Infinity : 0));
-  if (!leeway.includes(Infinity) || !works(leeway)) return undefined;
+  const allowedBreaks = limits.map(({ isAdvice }) => (isAdvice ? Infinity : 0));
+  if (!allowedBreaks.includes(Infinity) || !works(allowedBreaks)) return undefined;
   limits.forEach(({ isAdvice }, index) => {
     if (!isAdvice) return;
-    for (let times = 0; times === 0 || !works(leeway); times++) leeway[index] = times;
+    for (let times = 0; times === 0 || !works(allowedBreaks); times++) allowedBreaks[index] = times;
   });
-  return leeway;
+  return allowedBreaks;
 }

@@ -1,5 +1,5 @@
 import type { Move, Position } from "./position";
-import type { Cell, Kind, Quota } from "./puzzle";
+import type { PlaceGroup, Kind, Quota } from "./puzzle";
 
 interface Junction {
   pipes: Pipe[];
@@ -12,15 +12,15 @@ interface Pipe {
   back?: Pipe;
 }
 
-/** An open cell, and the kinds that it may still take. */
+/** A group of open places, and the kinds that it may still take. */
 export interface Demand {
-  cell: Cell;
+  placeGroup: PlaceGroup;
   kinds: readonly Kind[];
 }
 
 /**
- * Finds a piece for every open place, as a flow from cells through kinds to their shared quotas.
- * It knows no other quota, so its moves may break one. But where it finds none, there are none.
+ * Finds a component for every open place, as a flow from places through kinds to shared quotas.
+ * It ignores other quotas, so its moves may break one. But if it finds no moves, none exist.
  */
 export function match(position: Position, demands: readonly Demand[]): Move[] | undefined {
   const sink = junction();
@@ -42,7 +42,7 @@ export function match(position: Position, demands: readonly Demand[]): Move[] | 
     if (from === sink) return true;
     from.lastVisit = visit;
     position.effort.spend(from.pipes.length);
-    // The short way first: most pieces are free, and need nobody else to move.
+    // The short way first: most components are free, and need nobody else to move.
     const isOpen = ({ room, to }: Pipe): boolean => room > 0 && to.lastVisit !== visit;
     const pipe =
       from.pipes.find((each) => isOpen(each) && drains(each.to) && reachesSink(each.to)) ??
@@ -56,12 +56,12 @@ export function match(position: Position, demands: readonly Demand[]): Move[] | 
   const drains = (from: Junction): boolean => from === sink || (from.pipes[0]?.room ?? 0) > 0;
 
   const links: { move: Move; pipe: Pipe }[] = [];
-  for (const { cell, kinds } of demands) {
+  for (const { placeGroup, kinds } of demands) {
     const source = junction();
     for (const kind of kinds) {
-      links.push({ move: [cell, kind], pipe: connect(source, kindOutlet(kind), Infinity) });
+      links.push({ move: [placeGroup, kind], pipe: connect(source, kindOutlet(kind), Infinity) });
     }
-    for (let open = position.openIn(cell); open > 0; open--) {
+    for (let open = position.openIn(placeGroup); open > 0; open--) {
       visit++;
       if (!reachesSink(source)) return undefined;
     }

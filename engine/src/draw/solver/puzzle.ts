@@ -1,6 +1,6 @@
 import { groupedBy, itemAt, unique } from "../../lists";
 import type { Component } from "../../model/game";
-import type { Limit, Place } from "../plan";
+import type { Limit, Place } from "../../model/plan";
 import type { Chain } from "../task";
 import type { Effort } from "./effort";
 
@@ -12,16 +12,16 @@ export interface Quota {
   limit: number;
 }
 
-/** Pieces that no step or limit can tell apart. */
+/** Components that no step or limit can tell apart. */
 export interface Kind {
   id: number;
-  pieces: readonly Component[];
+  components: readonly Component[];
   /** A quota that they count toward wherever they go. */
   sharedQuota?: Quota;
 }
 
 /** Places of one step that no limit can tell apart. */
-export interface Cell {
+export interface PlaceGroup {
   id: number;
   key: string;
   size: number;
@@ -29,7 +29,7 @@ export interface Cell {
   seat: number;
   /** The kinds that its step may draw. */
   kinds: readonly Kind[];
-  /** By kind id: what such a piece counts toward here. */
+  /** By kind id: what such a component counts toward here. */
   quotas: readonly (readonly Quota[])[];
 }
 
@@ -37,22 +37,22 @@ export interface Cell {
 export interface Puzzle {
   chain: Chain;
   kinds: readonly Kind[];
-  cells: readonly Cell[];
+  placeGroups: readonly PlaceGroup[];
   quotaCount: number;
   kindOf: ReadonlyMap<Component, Kind>;
-  cellOf: ReadonlyMap<Place, Cell>;
+  placeGroupOf: ReadonlyMap<Place, PlaceGroup>;
 }
 
 const ONE_ZONE = [0];
 
-/** `laid` are pieces already on the table, which may since have been excluded. */
+/** `laid` are components already on the table, which may since have been excluded. */
 export function puzzleOf(chain: Chain, effort: Effort, laid: readonly Component[] = []): Puzzle {
   const { kinds, kindOf } = sortIntoKinds(chain, laid, effort);
   const quotas = new Map<string, Quota>();
-  const cells: Cell[] = [];
-  const cellOf = new Map<Place, Cell>();
+  const placeGroups: PlaceGroup[] = [];
+  const placeGroupOf = new Map<Place, PlaceGroup>();
 
-  const groupsByKind = kinds.map(({ pieces }) => groupsOf(itemAt(pieces, 0), chain.limits));
+  const groupsByKind = kinds.map(({ components }) => groupsOf(itemAt(components, 0), chain.limits));
   const quotasOf = (groups: string[][], zones: (readonly number[])[]): Quota[] => {
     const found: Quota[] = [];
     chain.limits.forEach(({ most }, limit) => {
@@ -71,26 +71,26 @@ export function puzzleOf(chain: Chain, effort: Effort, laid: readonly Component[
 
   for (const { step, places, candidates } of chain.tasks) {
     effort.spend((kinds.length * candidates.length) >> 6);
-    const stepKinds = kinds.filter(({ pieces }) => candidates.includes(itemAt(pieces, 0)));
-    // Besides its candidates, a step may hold a piece that has been excluded since it was laid.
-    const held = new Set(step.pool.map((piece) => kindOf.get(piece)?.id));
+    const stepKinds = kinds.filter(({ components }) => candidates.includes(itemAt(components, 0)));
+    // Besides its candidates, a step may hold a component that has been excluded since it was laid.
+    const held = new Set(step.pool.map((component) => kindOf.get(component)?.id));
     for (const alike of groupedBy(places, (place) => zonesOf(place, chain.limits).join("/"))) {
       const first = itemAt(alike, 0);
       const zones = zonesOf(first, chain.limits);
-      const cell: Cell = {
-        id: cells.length,
+      const placeGroup: PlaceGroup = {
+        id: placeGroups.length,
         key: step.key,
         size: alike.length,
         seat: alike.every(({ seat }) => seat === first.seat) ? first.seat : 0,
         kinds: stepKinds,
         quotas: groupsByKind.map((groups, id) => (held.has(id) ? quotasOf(groups, zones) : [])),
       };
-      cells.push(cell);
-      for (const place of alike) cellOf.set(place, cell);
+      placeGroups.push(placeGroup);
+      for (const place of alike) placeGroupOf.set(place, placeGroup);
     }
   }
-  if (quotas.size > 0) markSharedQuotas(cells);
-  return { chain, kinds, cells, quotaCount: quotas.size, kindOf, cellOf };
+  if (quotas.size > 0) markSharedQuotas(placeGroups);
+  return { chain, kinds, placeGroups, quotaCount: quotas.size, kindOf, placeGroupOf };
 }
 
 function sortIntoKinds(
@@ -98,25 +98,29 @@ function sortIntoKinds(
   laid: readonly Component[],
   effort: Effort
 ): Pick<Puzzle, "kinds" | "kindOf"> {
-  const stepsOf = new Map<Component, string>(laid.map((piece) => [piece, ""]));
-  // Steps with one pool cannot tell pieces apart twice.
+  const stepsOf = new Map<Component, string>(laid.map((component) => [component, ""]));
+  // Steps with one pool cannot tell components apart twice.
   unique(tasks.map(({ candidates }) => candidates)).forEach((candidates, index) => {
     effort.spend(3 * candidates.length);
-    for (const piece of candidates) stepsOf.set(piece, `${stepsOf.get(piece) ?? ""}${index} `);
+    for (const component of candidates)
+      stepsOf.set(component, `${stepsOf.get(component) ?? ""}${index} `);
   });
-  const traitsOf = (piece: Component): string =>
-    stepsOf.get(piece) + groupsOf(piece, limits).join("/");
+  const traitsOf = (component: Component): string =>
+    stepsOf.get(component) + groupsOf(component, limits).join("/");
 
-  const kinds = groupedBy([...stepsOf.keys()], traitsOf).map((pieces, id) => ({ id, pieces }));
+  const kinds = groupedBy([...stepsOf.keys()], traitsOf).map((components, id) => ({
+    id,
+    components,
+  }));
   const kindOf = new Map<Component, Kind>();
-  for (const kind of kinds) for (const piece of kind.pieces) kindOf.set(piece, kind);
+  for (const kind of kinds) for (const component of kind.components) kindOf.set(component, kind);
   return { kinds, kindOf };
 }
 
-function groupsOf(piece: Component, limits: readonly Limit[]): string[][] {
+function groupsOf(component: Component, limits: readonly Limit[]): string[][] {
   return limits.map((limit) =>
     limit
-      .groupsOf(piece)
+      .groupsOf(component)
       .filter((group) => group !== undefined)
       .map(String)
   );
@@ -128,9 +132,9 @@ function zonesOf(place: Place, limits: readonly Limit[]): (readonly number[])[] 
   );
 }
 
-function markSharedQuotas(cells: readonly Cell[]): void {
+function markSharedQuotas(placeGroups: readonly PlaceGroup[]): void {
   const shared = new Map<Kind, readonly Quota[]>();
-  for (const { kinds, quotas } of cells) {
+  for (const { kinds, quotas } of placeGroups) {
     for (const kind of kinds) {
       const here = itemAt(quotas, kind.id);
       shared.set(kind, shared.get(kind)?.filter((quota) => here.includes(quota)) ?? here);

@@ -1,44 +1,49 @@
 import { itemAt, sum, unique } from "../../lists";
-import type { Random } from "../random";
+import type { Random } from "../../random";
 import { boundOn } from "./bounds";
 import type { Move, Position } from "./position";
-import type { Cell } from "./puzzle";
+import type { PlaceGroup } from "./puzzle";
 import { canFinish } from "./search";
 
 /** A hand so far. Orders that hold the same moves are one branch. */
 interface Branch {
-  /** No fewer than the legal ways to finish the hand. */
+  /** An upper bound on the legal ways to finish the hand. */
   bound: number;
   /** Its moves, sorted. */
   moveIds: readonly number[];
-  forks?: { move: Move; pieces: number; branch: Branch }[];
+  forks?: { move: Move; components: number; branch: Branch }[];
 }
 
 /**
- * Plays a move for each of `cells`, where legal hands are too rare to hit by chance.
+ * Plays a move for each place, where legal hands are too rare to hit by chance.
  *
- * Each move is chosen in proportion to a bound on the hands that follow it, and a walk that lands
- * in a bound's excess starts again. So every legal hand has the same chance on every walk. Each
- * walk also lowers the bounds along its way, until walks seldom fail.
+ * Each move is weighted by an upper bound on the hands that can follow it. The weights add up to
+ * less than the bound before the move, and a pick that falls in the difference restarts the walk.
+ * That gives every legal hand the same chance. Each walk lowers the bounds, so restarts grow rare.
  */
-export function playRareHand(position: Position, cells: readonly Cell[], random: Random): Move[] {
-  const demands = unique(cells).map((cell) => ({
-    cell,
-    kinds: cell.kinds.filter(
+export function playRareHand(
+  position: Position,
+  placeGroups: readonly PlaceGroup[],
+  random: Random
+): Move[] {
+  const demands = unique(placeGroups).map((placeGroup) => ({
+    placeGroup,
+    kinds: placeGroup.kinds.filter(
       (kind) =>
-        position.allows(cell, kind) && position.after([cell, kind], () => canFinish(position))
+        position.allows(placeGroup, kind) &&
+        position.after([placeGroup, kind], () => canFinish(position))
     ),
   }));
   const branches = new Map<string, Branch>();
 
   function forksOf({ moveIds }: Branch): NonNullable<Branch["forks"]> {
-    const cell = itemAt(cells, moveIds.length);
-    const kinds = demands.find((demand) => demand.cell === cell)?.kinds ?? [];
+    const placeGroup = itemAt(placeGroups, moveIds.length);
+    const kinds = demands.find((demand) => demand.placeGroup === placeGroup)?.kinds ?? [];
     return kinds
-      .filter((kind) => position.allows(cell, kind))
+      .filter((kind) => position.allows(placeGroup, kind))
       .map((kind) => {
-        const move: Move = [cell, kind];
-        const ids = [...moveIds, cell.id * position.puzzle.kinds.length + kind.id].sort();
+        const move: Move = [placeGroup, kind];
+        const ids = [...moveIds, placeGroup.id * position.puzzle.kinds.length + kind.id].sort();
         const name = String(ids);
         position.effort.spend(ids.length);
         const branch = branches.get(name) ?? {
@@ -46,21 +51,21 @@ export function playRareHand(position: Position, cells: readonly Cell[], random:
           moveIds: ids,
         };
         branches.set(name, branch);
-        return { move, pieces: position.freeOf(kind), branch };
+        return { move, components: position.freeOf(kind), branch };
       });
   }
 
   function walk(branch: Branch): Move[] | undefined {
     if (!branch.forks && !canFinish(position)) branch.bound = 0;
     if (branch.bound === 0) return undefined;
-    if (branch.moveIds.length === cells.length) return [];
+    if (branch.moveIds.length === placeGroups.length) return [];
 
     const forks = (branch.forks ??= forksOf(branch));
     position.effort.spend(forks.length);
     let ticket = random.fraction() * branch.bound;
-    const chosen = forks.find((fork) => (ticket -= fork.pieces * fork.branch.bound) < 0);
+    const chosen = forks.find((fork) => (ticket -= fork.components * fork.branch.bound) < 0);
     const rest = chosen && position.after(chosen.move, () => walk(chosen.branch));
-    branch.bound = sum(forks.map((fork) => fork.pieces * fork.branch.bound));
+    branch.bound = sum(forks.map((fork) => fork.components * fork.branch.bound));
     return chosen && rest && [chosen.move, ...rest];
   }
 

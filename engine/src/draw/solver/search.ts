@@ -1,17 +1,17 @@
 import { sum } from "../../lists";
 import { type Demand, match } from "./matching";
 import type { Move, Position } from "./position";
-import type { Cell } from "./puzzle";
+import type { PlaceGroup } from "./puzzle";
 
 /** Whether the open places can all be filled legally. It uses no randomness. */
 export function canFinish(position: Position): boolean {
   return search(
     position,
-    position.puzzle.cells.map((cell) => ({ cell, kinds: cell.kinds }))
+    position.puzzle.placeGroups.map((placeGroup) => ({ placeGroup, kinds: placeGroup.kinds }))
   );
 }
 
-/** Matches pieces to places, and decides a move of that matching only where it breaks a rule. */
+/** Matches components to places, and decides a move of that matching only where it breaks a rule. */
 function search(position: Position, possible: readonly Demand[]): boolean {
   for (let demands = narrowed(position, possible); ;) {
     const moves = match(position, demands);
@@ -24,16 +24,16 @@ function search(position: Position, possible: readonly Demand[]): boolean {
   }
 }
 
-/** What each open cell can take now, the most constrained first. */
+/** What each open group of places can take now, the most constrained first. */
 function narrowed(position: Position, demands: readonly Demand[]): Demand[] {
   return demands
-    .filter(({ cell }) => position.openIn(cell) > 0)
-    .map(({ cell, kinds: all }) => {
-      const kinds = all.filter((kind) => position.allows(cell, kind));
-      const slack = sum(kinds.map((kind) => position.freeOf(kind))) - position.openIn(cell);
-      return { cell, kinds, slack };
+    .filter(({ placeGroup }) => position.openIn(placeGroup) > 0)
+    .map(({ placeGroup, kinds: all }) => {
+      const kinds = all.filter((kind) => position.allows(placeGroup, kind));
+      const slack = sum(kinds.map((kind) => position.freeOf(kind))) - position.openIn(placeGroup);
+      return { placeGroup, kinds, slack };
     })
-    .sort((a, b) => a.slack - b.slack || a.cell.id - b.cell.id);
+    .sort((a, b) => a.slack - b.slack || a.placeGroup.id - b.placeGroup.id);
 }
 
 function firstIllegal(position: Position, moves: readonly Move[]): Move | undefined {
@@ -51,14 +51,16 @@ function firstIllegal(position: Position, moves: readonly Move[]): Move | undefi
 /** A move that fails at one empty seat fails at them all, since they differ only in number. */
 function ruledOut(position: Position, demands: readonly Demand[], [failed, kind]: Move): Demand[] {
   const busySeats = new Set([0]);
-  for (const cell of position.puzzle.cells) {
-    if (position.openIn(cell) < cell.size) busySeats.add(cell.seat);
+  for (const placeGroup of position.puzzle.placeGroups) {
+    if (position.openIn(placeGroup) < placeGroup.size) busySeats.add(placeGroup.seat);
   }
-  const isAlike = (cell: Cell): boolean =>
-    cell === failed ||
-    (cell.key === failed.key && !busySeats.has(cell.seat) && !busySeats.has(failed.seat));
-  return demands.map(({ cell, kinds }) => ({
-    cell,
-    kinds: isAlike(cell) ? kinds.filter((other) => other !== kind) : kinds,
+  const isAlike = (placeGroup: PlaceGroup): boolean =>
+    placeGroup === failed ||
+    (placeGroup.key === failed.key &&
+      !busySeats.has(placeGroup.seat) &&
+      !busySeats.has(failed.seat));
+  return demands.map(({ placeGroup, kinds }) => ({
+    placeGroup,
+    kinds: isAlike(placeGroup) ? kinds.filter((other) => other !== kind) : kinds,
   }));
 }

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { flagSchema, wholeNumber } from "../../model/primitives";
-import type { Ruleset } from "../ruleset";
+import type { Ruleset } from "../../model/ruleset";
 import { DISCIPLINES, dummyLevels } from "./dummy";
 import { planAgeOfInnovation } from "./plan";
 

@@ -6,8 +6,8 @@ import {
   type PlanInput,
   type Step,
   stepOf,
-} from "../../draw/plan";
-import type { Pools } from "../../draw/pools";
+} from "../../model/plan";
+import type { Pools } from "../../settings/pools";
 import { unique } from "../../lists";
 
 const ROUNDS = 6;

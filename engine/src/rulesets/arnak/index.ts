@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { playerCountSchema, wholeNumber } from "../../model/primitives";
-import type { Ruleset } from "../ruleset";
+import type { Ruleset } from "../../model/ruleset";
 import { planArnak } from "./plan";
 
 export const arnak: Ruleset = {

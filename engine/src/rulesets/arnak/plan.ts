@@ -1,12 +1,12 @@
 import {
   clockwise,
   type Limit,
-  piecesOn,
+  dealtTo,
   type Plan,
   type PlanInput,
   type Step,
   stepOf,
-} from "../../draw/plan";
+} from "../../model/plan";
 import type { Component } from "../../model/game";
 
 type Part = Required<Pick<Plan, "steps" | "limits">>;
@@ -38,13 +38,13 @@ function templePart({ pools, excludedIds }: PlanInput): Part {
   const temple = stepOf(pools, "templeSide", 1);
   if (!temple.pool.some(isOverlay)) return { steps: [temple], limits: [] };
   const island = stepOf(pools, "island", 1, {
-    follows: { isNeeded: (_, table) => piecesOn(table, "templeSide").some(isOverlay) },
+    follows: { isNeeded: (_, deal) => dealtTo(deal, "templeSide").some(isOverlay) },
   });
   const noOverlay: Limit = {
     name: "island",
     keys: ["templeSide"],
     most: 0,
-    groupsOf: (piece) => (isOverlay(piece) ? ["overlay"] : []),
+    groupsOf: (component) => (isOverlay(component) ? ["overlay"] : []),
   };
   const hasIsland = island.pool.some(({ id }) => !excludedIds.has(id));
   return { steps: [temple, island], limits: hasIsland ? [] : [noOverlay] };
@@ -59,7 +59,7 @@ function resourceStep({ pools, playerCount }: PlanInput): Step {
   return stepOf(pools, "resource", 1, { pool, toSeats: true, method: "place" });
 }
 
-/** Depends on what the boxes hold, never on exclusions: those block the draw instead. */
+/** Depends on what the expansions hold, never on exclusions: those block the draw instead. */
 function leaderPart({ pools, playerCount, excludedIds }: PlanInput): Part {
   const leaders = pools("leader");
   const toSeats = (count: number, options: Partial<Step>, ...limits: Limit[]): Part => ({

@@ -29,7 +29,7 @@ export function fingerprintOf({ mapLayout, lostFleet }: Setup): unknown[] {
   ];
 }
 
-/** Pieces that a result shows for a seat although no step dealt them. */
+/** Components that a result shows for a seat although no step dealt them. */
 export function extraHandsOf({ lostFleet }: Setup): Hand[] {
   return (lostFleet?.threeStepColors ?? []).map((colors) => ({
     key: "threeSteps",

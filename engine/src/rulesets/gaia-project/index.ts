@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { flagSchema, keySchema, playerCountSchema, wholeNumber } from "../../model/primitives";
-import type { Ruleset } from "../ruleset";
+import type { Ruleset } from "../../model/ruleset";
 import { planGaiaProject } from "./plan";
 
 export const gaiaProject: Ruleset = {

@@ -1,8 +1,8 @@
-import { piecesOn, type PlanInput, type Step, stepOf, type Table } from "../../draw/plan";
+import { dealtTo, type PlanInput, type Step, stepOf, type Deal } from "../../model/plan";
 import { idsOf } from "../../lists";
 import type { LostFleet } from "./extrasSchema";
 import { drawSmallTiles } from "./map/drawSmallTiles";
-import type { Layout } from "./map/layouts";
+import type { MapShape } from "./map/shapes";
 import { interspaceSetFor } from "./map/tiles";
 
 /** Twilight carries the artifacts; every other ship carries a tech. */
@@ -38,19 +38,19 @@ function extensionStep({ pools, playerCount, options }: PlanInput): Step {
 }
 
 export function finishLostFleet(
-  layout: Layout,
-  table: Table,
+  shape: MapShape,
+  deal: Deal,
   turnOrder: readonly number[],
   seed: number
 ): LostFleet {
   const playerCount = turnOrder.length;
   // The rulebook sets this minimum for the 1-2 player map only.
-  const minimums = (playerCount <= 2 ? piecesOn(table, "finalScoring") : []).map(({ attrs }) =>
+  const minimums = (playerCount <= 2 ? dealtTo(deal, "finalScoring") : []).map(({ attrs }) =>
     Number(attrs.minAsteroidsOnMap ?? 0)
   );
   return {
-    ...drawSmallTiles(layout, interspaceSetFor(playerCount), Math.max(0, ...minimums), seed),
-    threeStepColors: threeStepColors(table, turnOrder),
+    ...drawSmallTiles(shape, interspaceSetFor(playerCount), Math.max(0, ...minimums), seed),
+    threeStepColors: threeStepColors(deal, turnOrder),
   };
 }
 
@@ -58,10 +58,10 @@ export function finishLostFleet(
  * Tinkeroids and Moweyds pay three steps for the colour of every base faction in the game. In
  * turn order, each then fills up from the terraforming row, and no filler is taken twice.
  */
-function threeStepColors(table: Table, turnOrder: readonly number[]): LostFleet["threeStepColors"] {
-  const seated = piecesOn(table, "faction");
-  const boards = [...seated, ...piecesOn(table, "automa")].map(({ attrs }) => attrs.board);
-  const row = piecesOn(table, "homeColor");
+function threeStepColors(deal: Deal, turnOrder: readonly number[]): LostFleet["threeStepColors"] {
+  const seated = dealtTo(deal, "faction");
+  const boards = [...seated, ...dealtTo(deal, "automa")].map(({ attrs }) => attrs.board);
+  const row = dealtTo(deal, "homeColor");
   const played = row.filter(({ attrs }) => boards.includes(attrs.board));
   const fillers = row.filter((color) => !played.includes(color));
 

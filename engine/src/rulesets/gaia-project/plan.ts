@@ -1,11 +1,18 @@
-import { clockwise, distinct, type Plan, type PlanInput, type Step, stepOf } from "../../draw/plan";
+import {
+  clockwise,
+  distinct,
+  type Plan,
+  type PlanInput,
+  type Step,
+  stepOf,
+} from "../../model/plan";
 import { finishLostFleet, lostFleetSteps } from "./lostFleet";
 import { boardFor, LOST_FLEET } from "./map/board";
 import { drawSectors } from "./map/drawSectors";
 
 export function planGaiaProject(input: PlanInput): Plan {
-  const { pools, playerCount, boxIds, options } = input;
-  const hasLostFleet = boxIds.includes(LOST_FLEET);
+  const { pools, playerCount, expansionIds, options } = input;
+  const hasLostFleet = expansionIds.includes(LOST_FLEET);
   const factions = factionSteps(input);
   const steps = [
     stepOf(pools, "standardTech", 9, { method: "shuffle" }),
@@ -25,13 +32,13 @@ export function planGaiaProject(input: PlanInput): Plan {
     steps,
     limits: factions.length > 1 ? [distinct("automaBoard", "board", factionKeys)] : [],
     turnOrders: clockwise(playerCount),
-    extras: (table, turnOrder, { seed, keptFrom }) => {
+    extras: (deal, turnOrder, { seed, keptFrom }) => {
       const mapLayout = keptFrom?.mapLayout ?? drawSectors(board, seed);
       if (!mapLayout) return null;
       const drawnRotations = keptFrom?.drawnRotations ?? mapLayout.map(({ rotation }) => rotation);
       const map = { mapLayout, drawnRotations };
       if (!hasLostFleet) return map;
-      return { ...map, lostFleet: finishLostFleet(board.layout, table, turnOrder, seed) };
+      return { ...map, lostFleet: finishLostFleet(board.shape, deal, turnOrder, seed) };
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Ruleset } from "../ruleset";
+import type { Ruleset } from "../../model/ruleset";
 import { planRecipe } from "./plan";
 
 export const recipe: Ruleset = { plan: planRecipe };

@@ -1,4 +1,4 @@
-import type { Limit, Step } from "../../draw/plan";
+import type { Limit, Step } from "../../model/plan";
 import { range, unique } from "../../lists";
 import type { Component } from "../../model/game";
 import type { RecipeStep } from "../../model/recipe";
@@ -13,7 +13,7 @@ export function limitsOfPairs(
 ): Limit[] {
   const limits: Limit[] = [];
   const tied = (partners: Partners): Step[] =>
-    steps.filter(({ pool }) => pool.some((piece) => partners.has(piece)));
+    steps.filter(({ pool }) => pool.some((component) => partners.has(component)));
 
   for (const { banned } of sources) {
     const partners = partnersIn(banned ?? [], steps);
@@ -40,13 +40,15 @@ function partnersIn(pairs: readonly (readonly string[])[], steps: readonly Step[
   if (pairs.length === 0) return partners;
   const named = new Set(pairs.flat());
   const pools = unique(steps.map(({ pool }) => pool));
-  const pieces = unique(pools.flatMap((pool) => pool.filter(({ id }) => named.has(id))));
+  const components = unique(pools.flatMap((pool) => pool.filter(({ id }) => named.has(id))));
   const link = (from: Component, to: Component): void => {
     partners.set(from, (partners.get(from) ?? new Set<Component>()).add(to));
   };
   for (const [first, second] of pairs) {
-    for (const a of pieces.filter(({ id }) => id === first)) {
-      for (const b of pieces.filter((piece) => piece.id === second && piece !== a)) {
+    for (const a of components.filter(({ id }) => id === first)) {
+      for (const b of components.filter(
+        (component) => component.id === second && component !== a
+      )) {
         link(a, b);
         link(b, a);
       }
@@ -57,20 +59,20 @@ function partnersIn(pairs: readonly (readonly string[])[], steps: readonly Step[
 
 function pairsOf(partners: Partners): Component[][] {
   const seen = new Set<Component>();
-  return [...partners].flatMap(([piece, others]) => {
-    seen.add(piece);
-    return [...others].filter((other) => !seen.has(other)).map((other) => [piece, other]);
+  return [...partners].flatMap(([component, others]) => {
+    seen.add(component);
+    return [...others].filter((other) => !seen.has(other)).map((other) => [component, other]);
   });
 }
 
-/** Pieces that all shut each other out, such as one tile's faces, make one group. */
+/** Components that all shut each other out, such as one tile's faces, make one group. */
 function cliquesOf(partners: Partners): Component[][] {
   const cliques: Component[][] = [];
   for (const pair of pairsOf(partners)) {
-    if (cliques.some((clique) => pair.every((piece) => clique.includes(piece)))) continue;
+    if (cliques.some((clique) => pair.every((component) => clique.includes(component)))) continue;
     const clique = pair.slice();
-    partners.forEach((others, piece) => {
-      if (clique.every((member) => others.has(member))) clique.push(piece);
+    partners.forEach((others, component) => {
+      if (clique.every((member) => others.has(member))) clique.push(component);
     });
     cliques.push(clique);
   }
@@ -80,12 +82,13 @@ function cliquesOf(partners: Partners): Component[][] {
 function oneOfEachGroup(groups: readonly Component[][], steps: readonly Step[]): Limit {
   const groupsOf = new Map<Component, number[]>();
   groups.forEach((group, number) => {
-    for (const piece of group) groupsOf.set(piece, [...(groupsOf.get(piece) ?? []), number]);
+    for (const component of group)
+      groupsOf.set(component, [...(groupsOf.get(component) ?? []), number]);
   });
   return {
     name: "bannedPair",
     keys: steps.map(({ key }) => key),
     most: 1,
-    groupsOf: (piece) => groupsOf.get(piece) ?? [],
+    groupsOf: (component) => groupsOf.get(component) ?? [],
   };
 }

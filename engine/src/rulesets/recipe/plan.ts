@@ -1,4 +1,4 @@
-import type { Plan, PlanInput, Step } from "../../draw/plan";
+import type { Plan, PlanInput, Step } from "../../model/plan";
 import { holds } from "../../model/condition";
 import { matchesWhere, type RecipeStep } from "../../model/recipe";
 import { limitsOfPairs } from "./pairs";
@@ -36,7 +36,7 @@ function stepFrom(source: RecipeStep, { pools, playerCount }: PlanInput, earlier
   };
   if (supplies) {
     step.follows = {
-      isNeeded: ({ seat }, table) => valuesAtSeat(earlier, table, supplies, seat).length === 0,
+      isNeeded: ({ seat }, deal) => valuesAtSeat(earlier, deal, supplies, seat).length === 0,
       apartBy: supplies,
     };
   }

@@ -3,8 +3,8 @@ import {
   type PlanInput,
   startingAnywhere,
   type Step,
-  type Table,
-} from "../../draw/plan";
+  type Deal,
+} from "../../model/plan";
 import { itemAt, range } from "../../lists";
 import { holds } from "../../model/condition";
 
@@ -14,10 +14,10 @@ export function turnOrdersOf(input: PlanInput, steps: readonly Step[]): Plan["tu
   const round = playOrder.find(({ when }) => holds(when, input));
   const seats = range(input.playerCount, 1);
 
-  return (table) => {
+  return (deal) => {
     const ranksBy = (attr: string): number[] =>
       seats.map((seat) =>
-        Math.min(Number.MAX_VALUE, ...valuesAtSeat(steps, table, attr, seat).map(Number))
+        Math.min(Number.MAX_VALUE, ...valuesAtSeat(steps, deal, attr, seat).map(Number))
       );
     const cycle =
       round && "by" in round ? sortedBy(seats, ranksBy(round.by)) : (round?.seats ?? seats);
@@ -33,17 +33,18 @@ function sortedBy(seats: readonly number[], ranks: readonly number[]): number[] 
   return seats.slice().sort((a, b) => itemAt(ranks, a - 1) - itemAt(ranks, b - 1) || a - b);
 }
 
-/** An attribute's values among the pieces that `steps` dealt to a seat. */
+/** An attribute's values among the components that `steps` dealt to a seat. */
 export function valuesAtSeat(
   steps: readonly Step[],
-  table: Table,
+  deal: Deal,
   attr: string,
   seat: number
 ): unknown[] {
   const values: unknown[] = [];
   for (const { key, count, toSeats } of steps) {
-    const hand = (toSeats && table.get(key)?.slice((seat - 1) * count, seat * count)) || [];
-    for (const piece of hand) if (piece?.attrs[attr] !== undefined) values.push(piece.attrs[attr]);
+    const hand = (toSeats && deal.get(key)?.slice((seat - 1) * count, seat * count)) || [];
+    for (const component of hand)
+      if (component?.attrs[attr] !== undefined) values.push(component.attrs[attr]);
   }
   return values;
 }

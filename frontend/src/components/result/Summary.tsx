@@ -1,5 +1,5 @@
 import {
-  boxesInPlay,
+  expansionsInPlay,
   exclusionsOf,
   type Game,
   optionsInPlay,
@@ -19,7 +19,7 @@ const MAX_BOXES_NAMED = 3;
 
 function factsOf(game: Game, setup: Setup, words: CatalogueWords, t: TFunction): string[] {
   const { settings } = setup;
-  const boxes = boxesInPlay(game, settings.enabledExpansionIds);
+  const boxes = expansionsInPlay(game, settings.enabledExpansionIds);
   const [on, total, excluded] = [boxes.length, game.expansions.length, exclusionsOf(setup).length];
 
   const facts = [t("setup.playerCount", { count: settings.playerCount })];

@@ -1,4 +1,4 @@
-import { boxesInPlay, type Expansion, type Game } from "@randomizer/engine";
+import { expansionsInPlay, type Expansion, type Game } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -55,7 +55,7 @@ export function ExpansionList({
     onChange(allIds, false);
     onOpenChange(true);
   };
-  const counts = { on: boxesInPlay(game, enabledIds).length, total: expansions.length };
+  const counts = { on: expansionsInPlay(game, enabledIds).length, total: expansions.length };
   return (
     <>
       <View style={styles.summary}>

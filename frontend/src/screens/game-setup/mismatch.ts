@@ -1,5 +1,5 @@
 import {
-  boxesInPlay,
+  expansionsInPlay,
   type Game,
   settingsInEffect,
   type Setup,
@@ -20,7 +20,8 @@ export function mismatchOf(
   const differ = (read: (settings: SetupSettings) => unknown): boolean =>
     JSON.stringify(read(now)) !== JSON.stringify(read(drawn));
   if (differ(({ playerCount }) => playerCount)) return "players";
-  if (differ(({ enabledExpansionIds }) => boxesInPlay(game, enabledExpansionIds))) return "boxes";
+  if (differ(({ enabledExpansionIds }) => expansionsInPlay(game, enabledExpansionIds)))
+    return "boxes";
   if (differ(({ options }) => options)) return "options";
   return differ(({ excludedComponentIds }) => [...excludedComponentIds].sort())
     ? "exclusions"

@@ -4,7 +4,7 @@ import { describeMap, findClashes, isTurnedByHand, resetRotations, rotateSector 
 import { buildBoard } from "../map/board";
 import { drawSectors } from "../map/drawSectors";
 import { SECTOR_HEXES } from "../map/hex";
-import { layoutFor } from "../map/layouts";
+import { shapeFor } from "../map/shapes";
 import known from "./knownAnswers.json";
 
 const setupOf = (playerCount, mapLayout, lostFleet?) => ({
@@ -57,7 +57,7 @@ test("the Lost Fleet example has its known deep space planets and asteroids", ()
   assert.deepEqual(findClashes(setup), []);
 });
 
-test("the tiles of each layout cover its known number of hexes, none twice", () => {
+test("the tiles of each shape cover its known number of hexes, none twice", () => {
   for (const [playerCount, hasLostFleet, hexCount] of [
     [2, false, 133],
     [4, false, 190],
@@ -65,7 +65,7 @@ test("the tiles of each layout cover its known number of hexes, none twice", () 
     [3, true, 203],
     [4, true, 224],
   ]) {
-    const { centers, holes, deepSpaceSlots } = layoutFor(playerCount, hasLostFleet);
+    const { centers, holes, deepSpaceSlots } = shapeFor(playerCount, hasLostFleet);
     const sectorHexes = centers.flatMap(([q, r]) =>
       SECTOR_HEXES.map(([dq, dr]) => [q + dq, r + dr])
     );
@@ -85,8 +85,8 @@ test("six turns, or a reset, restore the drawn map", () => {
 });
 
 test("impossible geometry gives up instead of hanging", () => {
-  const layout = layoutFor(2, false);
+  const shape = shapeFor(2, false);
   const allTerra = SECTOR_HEXES.map(([q, r]) => [q, r, "terra"]);
-  const faces = new Map(layout.sectorIds.map((id) => [id, allTerra]));
-  assert.equal(drawSectors(buildBoard(layout, faces), 1), null);
+  const faces = new Map(shape.sectorIds.map((id) => [id, allTerra]));
+  assert.equal(drawSectors(buildBoard(shape, faces), 1), null);
 });

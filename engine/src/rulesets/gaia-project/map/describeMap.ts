@@ -48,7 +48,7 @@ export interface MapDescription {
 
 export function describeMap(setup: Setup): MapDescription {
   const { settings, mapLayout, lostFleet } = setup;
-  const { centers, holes, deepSpaceSlots } = boardOf(setup).layout;
+  const { centers, holes, deepSpaceSlots } = boardOf(setup).shape;
   const { ships, others } = interspaceSetFor(settings.playerCount);
   const contents = holes.map((hex, hole) => ({ hex, content: lostFleet?.interspaces[hole] }));
   return {

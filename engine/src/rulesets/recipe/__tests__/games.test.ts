@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  boxesInPlay,
+  expansionsInPlay,
   excludableComponents,
   explainShortages,
   notesFor,
@@ -186,7 +186,7 @@ test("a shortage of battlefields says that the boxes' own hold only two", () => 
 });
 
 test("a box whose base is off is not in play", () => {
-  assert.deepEqual(idsOf(boxesInPlay(spiritIsland, ["nature-incarnate", "horizons"])), [
+  assert.deepEqual(idsOf(expansionsInPlay(spiritIsland, ["nature-incarnate", "horizons"])), [
     "horizons",
   ]);
 });

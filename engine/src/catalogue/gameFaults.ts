@@ -1,12 +1,12 @@
 import * as v from "valibot";
 import { sum } from "../lists";
-import { type Game, MAX_PIECES } from "../model/game";
+import { type Game, MAX_COMPONENTS } from "../model/game";
 import { idSchema, playerCountSchema, wholeNumber } from "../model/primitives";
 import { rulesetNameOf, rulesetOf } from "../rulesets";
 import { Audit, type Fault } from "./audit";
 import { auditRecipe } from "./recipeFaults";
 
-/** The attributes that decide whether a piece is in the pool, in every game. */
+/** The attributes that decide whether a component is in the pool, in every game. */
 export const POOL_ATTRS = {
   minPlayers: v.optional(playerCountSchema),
   maxPlayers: v.optional(playerCountSchema),
@@ -57,8 +57,8 @@ function auditComponents(audit: Audit): void {
     audit.known("component", `${field}.attrs.replaces`, [attrs.replaces]);
     audit.conforms(`${field}.attrs`, schemas.get(type) ?? poolSchema, attrs);
   });
-  if (sum(components.map(({ attrs }) => Number(attrs.copies ?? 1))) > MAX_PIECES) {
-    audit.report("components", `More than ${MAX_PIECES} pieces, counting copies`);
+  if (sum(components.map(({ attrs }) => Number(attrs.copies ?? 1))) > MAX_COMPONENTS) {
+    audit.report("components", `More than ${MAX_COMPONENTS} components, counting copies`);
   }
 }
 

@@ -1,5 +1,5 @@
 import { type Draw, finish } from "../draw/finish";
-import type { Plan, Table } from "../draw/plan";
+import type { Plan, Deal } from "../model/plan";
 import { blockedBy, planFor } from "../draw/prepare";
 import type { Game } from "../model/game";
 import type { Problem } from "../model/problem";
@@ -12,8 +12,8 @@ import {
   TURN_ORDER,
 } from "../model/setup";
 import { MAP_KEY } from "../rulesets/extras";
-import { readTable } from "./readTable";
-import { replacePieces } from "./replacePieces";
+import { readDeal } from "./readDeal";
+import { replaceComponents } from "./replaceComponents";
 import { withBundlesKept } from "./target";
 
 /** Keeps a link short: each redraw adds at most 11 characters, and its new exclusions. */
@@ -39,8 +39,8 @@ export function redraw(
   const excluded = exclusionsOf(setup);
   const now = planFor(game, { ...settings, excludedComponentIds: [...excluded, ...alsoExcluded] });
   if (!now) return blockedBy({ kind: "unknownRuleset" });
-  const table = readTable(now.tasks, setup);
-  if (!table) return blockedBy({ kind: "otherData" });
+  const deal = readDeal(now.tasks, setup);
+  if (!deal) return blockedBy({ kind: "otherData" });
 
   const { key, seat, index } = target;
   const record: Redraw = {
@@ -53,18 +53,18 @@ export function redraw(
   };
   const tasks = withBundlesKept(now, setup, target);
   const problems = [MAP_KEY, TURN_ORDER].includes(key)
-    ? problemsOfWhole(target, setup, now.plan, table)
-    : replacePieces({ ...now, tasks }, table, setup, record);
+    ? problemsOfWhole(target, setup, now.plan, deal)
+    : replaceComponents({ ...now, tasks }, deal, setup, record);
   if (problems.length > 0) return blockedBy(...problems);
 
   const origin = { seed, redraws: [...redraws, record], before: setup };
-  return finish({ ...now, tasks, settings }, table, origin);
+  return finish({ ...now, tasks, settings }, deal, origin);
 }
 
-function problemsOfWhole(target: Target, setup: Setup, plan: Plan, table: Table): Problem[] {
+function problemsOfWhole(target: Target, setup: Setup, plan: Plan, deal: Deal): Problem[] {
   const exists = target.key === MAP_KEY ? setup.mapLayout : setup.turnOrder;
   const isNarrowed = target.seat !== undefined || target.index !== undefined;
   if (!exists || isNarrowed) return [{ kind: "badTarget" }];
-  const isFixed = target.key === TURN_ORDER && plan.turnOrders?.(table).length === 1;
+  const isFixed = target.key === TURN_ORDER && plan.turnOrders?.(deal).length === 1;
   return isFixed ? [{ kind: "notRandom" }] : [];
 }

@@ -1,7 +1,7 @@
 import type * as v from "valibot";
-import type { Plan, PlanInput } from "../draw/plan";
-import type { Game } from "../model/game";
-import type { Setup } from "../model/setup";
+import type { Plan, PlanInput } from "./plan";
+import type { Game } from "./game";
+import type { Setup } from "./setup";
 
 export interface Ruleset {
   plan(input: PlanInput): Plan;

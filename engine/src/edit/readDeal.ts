@@ -1,33 +1,34 @@
 import { unique } from "../lists";
 import type { Component } from "../model/game";
 import { handsOf, type Setup } from "../model/setup";
-import { lay } from "../draw/chains";
-import type { Table } from "../draw/plan";
+import { fillPlaces } from "../draw/chains";
+import type { Deal } from "../model/plan";
 import { firstOfEachGroup, type Task } from "../draw/task";
 
 /** Puts a setup's ids back into the places that they were dealt to. Undefined if one has none. */
-export function readTable(tasks: readonly Task[], setup: Setup): Table | undefined {
-  const table: Table = new Map();
+export function readDeal(tasks: readonly Task[], setup: Setup): Deal | undefined {
+  const deal: Deal = new Map();
   const taken = new Set<Component>();
   const hands = handsOf(setup);
 
   for (const { step, places, candidates } of tasks) {
     const { key, pool, ownSet, bundledBy, method } = step;
-    if (method === "place") lay(table, places, candidates);
+    if (method === "place") fillPlaces(deal, places, candidates);
     else {
       for (const seat of unique(places.map((place) => place.seat))) {
         const hand = hands.find((one) => one.key === key && (one.seat ?? 0) === seat);
-        const pieces: Component[] = [];
+        const components: Component[] = [];
         for (const id of hand?.componentIds ?? []) {
-          const piece = pool.find((one) => one.id === id && !taken.has(one));
-          if (!piece) return undefined;
-          if (!ownSet) taken.add(piece);
-          pieces.push(piece);
+          const component = pool.find((one) => one.id === id && !taken.has(one));
+          if (!component) return undefined;
+          if (!ownSet) taken.add(component);
+          components.push(component);
         }
         const own = places.filter((place) => place.seat === seat);
-        if (hand) lay(table, own, bundledBy ? firstOfEachGroup(pieces, bundledBy) : pieces);
+        if (hand)
+          fillPlaces(deal, own, bundledBy ? firstOfEachGroup(components, bundledBy) : components);
       }
     }
   }
-  return table;
+  return deal;
 }

@@ -35,10 +35,13 @@ function auditStep(audit: Audit, field: string, step: RecipeStep, steps: RecipeS
 
   const players = Math.min(audit.game.maxPlayers, Math.max(...(when?.players ?? [Infinity])));
   if ((count + (plusPlayers ? players : 0)) * (to === "seats" ? players : 1) > MAX_PER_STEP) {
-    audit.report(`${field}.count`, `Deals more than ${MAX_PER_STEP} pieces to ${players} players`);
+    audit.report(
+      `${field}.count`,
+      `Deals more than ${MAX_PER_STEP} components to ${players} players`
+    );
   }
   if (bundledBy && pool.some(({ attrs }) => attrs[bundledBy] === undefined)) {
-    audit.report(`${field}.bundledBy`, `Every piece in the pool needs "${bundledBy}"`);
+    audit.report(`${field}.bundledBy`, `Every component in the pool needs "${bundledBy}"`);
   }
   if (bundledBy && steps.some((other) => other.type === type && other.key !== key)) {
     audit.report(`${field}.bundledBy`, "No other step may deal a bundled type");
@@ -92,10 +95,13 @@ function auditSpecialStep(audit: Audit, field: string, index: number, steps: Rec
     values.includes(undefined) ||
     new Set(values).size < values.length
   ) {
-    audit.report(`${field}.supplies`, `Deals one piece, each with its own "${supplies}"`);
+    audit.report(`${field}.supplies`, `Deals one component, each with its own "${supplies}"`);
   }
   if (new Set(holders.map((other) => other.key)).size !== 1 || !holders.every(isSingle)) {
-    audit.report(`${field}.supplies`, `One earlier step, of one piece a seat, needs "${supplies}"`);
+    audit.report(
+      `${field}.supplies`,
+      `One earlier step, of one component a seat, needs "${supplies}"`
+    );
   }
 }
 
@@ -106,7 +112,7 @@ function auditTurnOrder(audit: Audit, { steps, firstPlayer, playOrder = [] }: Re
       !step.optional &&
       poolOf(audit, step).every(({ attrs }) => typeof attrs[attr] === "number");
     if (!steps.some(isRanked)) {
-      audit.report(field, `No step to seats has a number for "${attr}" on every piece`);
+      audit.report(field, `No step to seats has a number for "${attr}" on every component`);
     }
   };
   if (typeof firstPlayer === "object")

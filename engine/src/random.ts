@@ -1,4 +1,4 @@
-import { itemAt } from "../lists";
+import { itemAt } from "./lists";
 
 // Every stored seed and shared link depends on the exact arithmetic in this file.
 

@@ -1,6 +1,6 @@
 import { checkSettings } from "../draw/drawSetup";
 import { planFor } from "../draw/prepare";
-import { settingsFor } from "../draw/settings";
+import { settingsFor } from "../settings/situation";
 import { range, sum } from "../lists";
 import type { Game } from "../model/game";
 import type { SetupSettings } from "../model/setup";
@@ -81,7 +81,7 @@ function missingWords(game: Game): Fault[] {
   return faults;
 }
 
-/** Every player count with every box on, by default and with each other value of each option. */
+/** Every player count with every expansion on, by default and with each other value of each option. */
 function variantsOf(game: Game): SetupSettings[] {
   const choices = game.options.flatMap(({ id, values }) =>
     values.slice(1).map((value) => ({ [id]: value.id }))
@@ -93,10 +93,12 @@ function variantsOf(game: Game): SetupSettings[] {
 
 function drawFaults(game: Game, settings: SetupSettings): Fault[] {
   const { playerCount, options } = settings;
-  const when = `for ${playerCount} with every box on${options ? ` and ${JSON.stringify(options)}` : ""}`;
+  const when = `for ${playerCount} with every expansion on${options ? ` and ${JSON.stringify(options)}` : ""}`;
   const size = sum(planFor(game, settings)?.tasks.map(({ places }) => places.length) ?? []);
   if (size > MAX_PER_SETUP) {
-    return [{ field: "recipe.steps", message: `Deals more than ${MAX_PER_SETUP} pieces ${when}` }];
+    return [
+      { field: "recipe.steps", message: `Deals more than ${MAX_PER_SETUP} components ${when}` },
+    ];
   }
   return checkSettings(game, settings).map((problem) =>
     problem.kind === "tooTangled"

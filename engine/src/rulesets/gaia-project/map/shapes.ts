@@ -1,6 +1,6 @@
 import type { Hex } from "./hex";
 
-export interface Layout {
+export interface MapShape {
   sectorIds: readonly string[];
   /** By position: row by row from the top, left to right. */
   centers: readonly Hex[];
@@ -22,7 +22,7 @@ export const CENTRAL_SECTOR_IDS: readonly string[] = sectors("01 02 03 04");
 const GAPLESS = { centralPositions: [], holes: [], shipHoleSets: [], deepSpaceSlots: [] };
 
 // prettier-ignore
-const SEVEN_SECTORS: Layout = {
+const SEVEN_SECTORS: MapShape = {
   ...GAPLESS,
   sectorIds: sectors("01 02 03 04 05-outlined 06-outlined 07-outlined"),
   centers: [
@@ -33,7 +33,7 @@ const SEVEN_SECTORS: Layout = {
 };
 
 // prettier-ignore
-const TEN_SECTORS: Layout = {
+const TEN_SECTORS: MapShape = {
   ...GAPLESS,
   sectorIds: sectors("01 02 03 04 05 06 07 08 09 10"),
   centers: [
@@ -44,7 +44,7 @@ const TEN_SECTORS: Layout = {
 };
 
 // prettier-ignore
-const SMALL_FLEET: Layout = {
+const SMALL_FLEET: MapShape = {
   sectorIds: sectors("01 02 03 04 05-outlined 06-outlined 07-outlined"),
   centers: [
     [-4, -1], [1, -5],
@@ -65,7 +65,7 @@ const SMALL_FLEET: Layout = {
 };
 
 // prettier-ignore
-const MEDIUM_FLEET: Layout = {
+const MEDIUM_FLEET: MapShape = {
   sectorIds: sectors("01 02 03 04 05-outlined 06-outlined 07-outlined 09 10"),
   centers: [
     [-4, -1], [1, -5], [6, -9],
@@ -87,7 +87,7 @@ const MEDIUM_FLEET: Layout = {
 };
 
 // prettier-ignore
-const LARGE_FLEET: Layout = {
+const LARGE_FLEET: MapShape = {
   sectorIds: sectors("01 02 03 04 05 06 07 08 09 10"),
   centers: [
     [-4, -1], [1, -5], [6, -9],
@@ -112,13 +112,13 @@ const LARGE_FLEET: Layout = {
   ],
 };
 
-const LOW_CENTER: Layout = { ...TEN_SECTORS, centralPositions: [1, 4, 5, 8] };
+const LOW_CENTER: MapShape = { ...TEN_SECTORS, centralPositions: [1, 4, 5, 8] };
 
-export function layoutFor(
+export function shapeFor(
   playerCount: number,
   hasLostFleet: boolean,
   hasLowCenter = false
-): Layout {
+): MapShape {
   if (playerCount <= 2) return hasLostFleet ? SMALL_FLEET : SEVEN_SECTORS;
   if (!hasLostFleet) return hasLowCenter ? LOW_CENTER : TEN_SECTORS;
   return playerCount === 3 ? MEDIUM_FLEET : LARGE_FLEET;

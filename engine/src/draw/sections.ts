@@ -1,13 +1,13 @@
 import { idsOf, range } from "../lists";
 import type { Component } from "../model/game";
 import type { Seat, Section, Setup } from "../model/setup";
-import type { Place, Table } from "./plan";
+import type { Place, Deal } from "../model/plan";
 import type { Task } from "./task";
 
 /** Sorts what was dealt into the table's sections and each seat's hands. */
-export function layOut(
+export function sortIntoSections(
   tasks: readonly Task[],
-  table: Table,
+  deal: Deal,
   turnOrder: readonly number[]
 ): Pick<Setup, "sections" | "seats"> {
   const sections: Section[] = [];
@@ -21,7 +21,7 @@ export function layOut(
     const { key, type, count, method } = task.step;
     for (let start = 0; start < task.places.length; start += count) {
       const places = task.places.slice(start, start + count);
-      const componentIds = idsOf(listed(task, places, table));
+      const componentIds = idsOf(listed(task, places, deal));
       if (componentIds.length === 0) continue;
       const turn = (places[0]?.seat ?? 0) - 1;
       const seat = seats[method === "place" ? (turnOrder[turn] ?? 0) - 1 : turn];
@@ -32,20 +32,23 @@ export function layOut(
   return { sections, seats };
 }
 
-/** The pieces in some places as a result lists them, with bundles opened. */
+/** The components in some places as a result lists them, with bundles opened. */
 export function listed(
-  { step, pieces }: Task,
+  { step, components }: Task,
   places: readonly Place[],
-  table: Table
+  deal: Deal
 ): Component[] {
   const { key, bundledBy, listedBy } = step;
-  const dealt = table.get(key) ?? [];
+  const dealt = deal.get(key) ?? [];
   const list: Component[] = [];
   for (const { index } of places) {
-    const piece = dealt[index];
-    if (!piece) continue;
-    if (!bundledBy) list.push(piece);
-    else list.push(...pieces.filter(({ attrs }) => attrs[bundledBy] === piece.attrs[bundledBy]));
+    const component = dealt[index];
+    if (!component) continue;
+    if (!bundledBy) list.push(component);
+    else
+      list.push(
+        ...components.filter(({ attrs }) => attrs[bundledBy] === component.attrs[bundledBy])
+      );
   }
   return listedBy
     ? list.sort((a, b) => Number(a.attrs[listedBy]) - Number(b.attrs[listedBy]))

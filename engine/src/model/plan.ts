@@ -1,11 +1,11 @@
 import { range } from "../lists";
-import type { Situation } from "../model/condition";
-import type { Component, Game } from "../model/game";
-import type { RuleName } from "../model/problem";
-import type { Setup } from "../model/setup";
-import type { Pools } from "./pools";
+import type { Situation } from "./condition";
+import type { Component, Game } from "./game";
+import type { RuleName } from "./problem";
+import type { Setup } from "./setup";
+import type { Pools } from "../settings/pools";
 
-/** Where one piece goes. */
+/** Where one component goes. */
 export interface Place {
   key: string;
   /** 0 for the table. */
@@ -15,18 +15,18 @@ export interface Place {
 }
 
 /** What has been dealt, by step key and then by place. A place may be empty. */
-export type Table = Map<string, (Component | undefined)[]>;
+export type Deal = Map<string, (Component | undefined)[]>;
 
 /**
- * Every rule is of one form: a zone holds at most `most` pieces of a group. That lets the dealer
- * see which pieces and places are alike, and count the deals that are left.
+ * Every rule is of one form: a zone holds at most `most` components of a group. That lets the dealer
+ * see which components and places are alike, and count the deals that are left.
  */
 export interface Limit {
   name: RuleName;
   /** The steps that it ties together, in dealing order. */
   keys: readonly string[];
   most: number;
-  groupsOf(piece: Component): readonly (string | number | undefined)[];
+  groupsOf(component: Component): readonly (string | number | undefined)[];
   /** By default, all of the steps' places are one zone. */
   zonesOf?(place: Place): readonly number[];
   /** Advice is broken, as seldom as can be, where no deal follows it. */
@@ -44,7 +44,7 @@ export interface Step {
   toSeats?: boolean;
   /**
    * "pick" (the default) draws at random and honours exclusions. "shuffle" draws at random from
-   * pieces that are always needed. "place" lays out the pool in its own order, and gives seats
+   * components that are always needed. "place" lays out the pool in its own order, and gives seats
    * theirs in order of play.
    */
   method?: "pick" | "shuffle" | "place";
@@ -52,16 +52,16 @@ export interface Step {
   ownSet?: boolean;
   /** Left out when it cannot be dealt, so it never blocks a draw. */
   optional?: boolean;
-  /** No two pieces dealt may share this attribute. */
+  /** No two components dealt may share this attribute. */
   distinctBy?: string;
-  /** Pieces that share this attribute are dealt together, and count as one. */
+  /** Components that share this attribute are dealt together, and count as one. */
   bundledBy?: string;
-  /** For pieces whose order means nothing: the numeric attribute to list them by. */
+  /** For components whose order means nothing: the numeric attribute to list them by. */
   listedBy?: string;
   /** Makes the step follow from the others. Its ruleset sees to it that the pool suffices. */
   follows?: {
-    isNeeded(place: Place, table: Table): boolean;
-    /** Its pieces differ in this attribute from those of every other step. */
+    isNeeded(place: Place, deal: Deal): boolean;
+    /** Its components differ in this attribute from those of every other step. */
     apartBy?: string;
   };
 }
@@ -70,10 +70,10 @@ export interface Plan {
   steps: Step[];
   limits?: Limit[];
   /** The orders of play that the rules allow, each as likely as the others. */
-  turnOrders?(table: Table): number[][];
+  turnOrders?(deal: Deal): number[][];
   /** What is drawn but not dealt from a pool. Null means that no legal map was found. */
   extras?(
-    table: Table,
+    deal: Deal,
     turnOrder: readonly number[],
     map: { seed: number; keptFrom?: Setup }
   ): Partial<Setup> | null;
@@ -85,7 +85,7 @@ export interface PlanInput extends Situation {
   excludedIds: ReadonlySet<string>;
 }
 
-/** A step that deals `count` pieces of a type to the table, unless `options` says otherwise. */
+/** A step that deals `count` components of a type to the table, unless `options` says otherwise. */
 export function stepOf(
   pools: Pools,
   type: string,
@@ -99,7 +99,7 @@ export function isExcludable({ method = "pick" }: Step): boolean {
   return method === "pick";
 }
 
-/** A limit that keeps pieces with one value of `attr` apart. */
+/** A limit that keeps components with one value of `attr` apart. */
 export function distinct(name: RuleName, attr: string, keys: string[]): Limit {
   return { name, keys, most: 1, groupsOf: ({ attrs }) => [attrs[attr]] };
 }
@@ -118,19 +118,19 @@ export function clockwise(playerCount: number): () => number[][] {
 
 /** The candidates of a following step that may join what the other steps have dealt. */
 export function suitedTo(
-  table: Table,
+  deal: Deal,
   step: Step,
-  pieces: readonly Component[]
+  components: readonly Component[]
 ): readonly Component[] {
   const attr = step.follows?.apartBy;
-  if (!attr) return pieces;
+  if (!attr) return components;
   const taken = new Set<unknown>();
-  table.forEach((dealt, key) => {
-    if (key !== step.key) for (const piece of dealt) taken.add(piece?.attrs[attr]);
+  deal.forEach((dealt, key) => {
+    if (key !== step.key) for (const component of dealt) taken.add(component?.attrs[attr]);
   });
-  return pieces.filter(({ attrs }) => !taken.has(attrs[attr]));
+  return components.filter(({ attrs }) => !taken.has(attrs[attr]));
 }
 
-export function piecesOn(table: Table, key: string): Component[] {
-  return table.get(key)?.filter((piece) => piece !== undefined) ?? [];
+export function dealtTo(deal: Deal, key: string): Component[] {
+  return deal.get(key)?.filter((component) => component !== undefined) ?? [];
 }

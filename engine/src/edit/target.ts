@@ -1,23 +1,23 @@
-import { listed } from "../draw/layOut";
-import type { Place, Table } from "../draw/plan";
+import { listed } from "../draw/sections";
+import type { Place, Deal } from "../model/plan";
 import type { Planned } from "../draw/prepare";
 import { type Task, tasksFor } from "../draw/task";
 import { idsOf } from "../lists";
 import { ALL_HANDS, handsOf, type Setup, type Target } from "../model/setup";
 
 /** The filled places of `task` that a target names. */
-export function placesOf(target: Target, task: Task, table: Table, setup: Setup): Place[] {
+export function placesOf(target: Target, task: Task, deal: Deal, setup: Setup): Place[] {
   const { key, toSeats } = task.step;
   const { seat, index } = target;
   if (target.key === ALL_HANDS ? !toSeats || index !== undefined : target.key !== key) return [];
   const places = task.places.filter(
     (place) =>
-      table.get(key)?.[place.index] && (seat === undefined || (toSeats && place.seat === seat))
+      deal.get(key)?.[place.index] && (seat === undefined || (toSeats && place.seat === seat))
   );
   if (index === undefined) return places;
   if (toSeats && seat === undefined) return [];
-  // A bundle lists several pieces for one place.
-  const owners = places.flatMap((place) => idsOnShow(task, [place], table, setup).map(() => place));
+  // A bundle lists several components for one place.
+  const owners = places.flatMap((place) => idsOnShow(task, [place], deal, setup).map(() => place));
   const owner = owners[index];
   return owner ? [owner] : [];
 }
@@ -26,16 +26,16 @@ export function placesOf(target: Target, task: Task, table: Table, setup: Setup)
 export function idsOnShow(
   task: Task,
   places: readonly Place[],
-  table: Table,
+  deal: Deal,
   setup: Setup
 ): string[] {
-  if (!task.step.bundledBy) return idsOf(listed(task, places, table));
+  if (!task.step.bundledBy) return idsOf(listed(task, places, deal));
   const shown = handsOf(setup).flatMap(({ componentIds }) => componentIds);
-  const whole = listed({ ...task, pieces: task.step.pool }, places, table);
+  const whole = listed({ ...task, components: task.step.pool }, places, deal);
   return idsOf(whole).filter((id) => shown.includes(id));
 }
 
-/** A bundle that stays keeps all its pieces, even one that has been excluded since. */
+/** A bundle that stays keeps all its components, even one that has been excluded since. */
 export function withBundlesKept(
   { tasks, settings }: Planned,
   setup: Setup,

@@ -12,12 +12,12 @@ export const DEFAULT_CHOICES: Choices = {
 export interface PlayerRange {
   min: number;
   max: number;
-  /** The box that would allow more players if it were on. */
+  /** The expansion that would allow more players if it were on. */
   limitedBy?: Expansion;
 }
 
 export function playerRange(game: Game, enabledExpansionIds: readonly string[]): PlayerRange {
-  const inPlay = boxesInPlay(game, enabledExpansionIds);
+  const inPlay = expansionsInPlay(game, enabledExpansionIds);
   let range: PlayerRange = { min: game.minPlayers, max: game.maxPlayers };
   for (const expansion of game.expansions) {
     const { neededFromPlayers = Infinity } = expansion;
@@ -28,14 +28,14 @@ export function playerRange(game: Game, enabledExpansionIds: readonly string[]):
   return range;
 }
 
-/** The boxes that are on, less those that need a box that is not in play. */
-export function boxesInPlay(game: Game, enabledExpansionIds: readonly string[]): Expansion[] {
+/** The expansions that are on, less those that need an expansion that is not in play. */
+export function expansionsInPlay(game: Game, enabledExpansionIds: readonly string[]): Expansion[] {
   const on = game.expansions.filter(({ id }) => enabledExpansionIds.includes(id));
   const onIds = idsOf(on);
   const usable = on.filter(({ id, requiresExpansionId = id }) =>
     onIds.includes(requiresExpansionId)
   );
-  return usable.length === on.length ? on : boxesInPlay(game, idsOf(usable));
+  return usable.length === on.length ? on : expansionsInPlay(game, idsOf(usable));
 }
 
 /** The game's expansions that `ids` does not name, in id order. */
@@ -47,8 +47,8 @@ export function otherExpansionIds(game: Game, ids: readonly string[]): string[] 
 
 export function situationOf(game: Game, settings: SetupSettings): Situation {
   const options = new Map<string, string>();
-  const boxIds = idsOf(boxesInPlay(game, settings.enabledExpansionIds));
-  const situation = { playerCount: settings.playerCount, boxIds, options };
+  const expansionIds = idsOf(expansionsInPlay(game, settings.enabledExpansionIds));
+  const situation = { playerCount: settings.playerCount, expansionIds, options };
   for (const { id, values, when } of game.options) {
     const chosen =
       holds(when, situation) && values.find((one) => one.id === settings.options?.[id]);
@@ -85,7 +85,7 @@ export function optionsInEffect(
   return options.length > 0 ? { options: Object.fromEntries(options.sort()) } : {};
 }
 
-/** An exclusion follows a piece to the revised piece that replaces it. */
+/** An exclusion follows a component to the revised component that replaces it. */
 export function withRevisions(game: Game, excludedIds: readonly string[]): Set<string> {
   const ids = new Set(excludedIds);
   for (let size = 0; size < ids.size;) {
@@ -99,7 +99,7 @@ export function withRevisions(game: Game, excludedIds: readonly string[]): Set<s
 export function settingsFor(game: Game, choices: Choices = DEFAULT_CHOICES): SetupSettings {
   const { disabledExpansionIds, knownExpansionIds, options } = choices;
   const on = otherExpansionIds(game, disabledExpansionIds);
-  // A host who has switched any box off lacks some, and so most likely lacks a new one.
+  // A host who has switched any expansion off lacks some, and so most likely lacks a new one.
   const enabledExpansionIds =
     knownExpansionIds && on.length < game.expansions.length
       ? on.filter((id) => knownExpansionIds.includes(id))
