@@ -1,5 +1,4 @@
 import cors from "@fastify/cors";
-import etag from "@fastify/etag";
 import Fastify, { type FastifyInstance } from "fastify";
 import type { CatalogueEntry } from "./catalogue/gameFile";
 import { artRoute } from "./routes/art";
@@ -16,7 +15,6 @@ export function createServer(
     rewriteUrl: ({ url = "/" }) => decodable(url),
   });
   app.register(cors, { methods: ["GET", "HEAD"] });
-  app.register(etag);
   app.addHook("onRequest", async (_, reply) => {
     reply.header("x-content-type-options", "nosniff");
   });

@@ -15,6 +15,7 @@ const folder = mkdtempSync(join(tmpdir(), "web-"));
 for (const [path, content] of Object.entries({
   "secret.txt": "the secret",
   "web/index.html": "the app",
+  "web/.well-known/apple-app-site-association": "{}",
   "web/favicon.ico": "the icon",
   [`web${BUNDLE}`]: "plain code",
   [`web${BUNDLE}.br`]: "brotli code",
@@ -117,4 +118,10 @@ test("nothing outside the web folder is served", async () => {
     assert.ok(reply.statusCode < 500, path);
     assert.doesNotMatch(await text(reply), /the secret/, path);
   }
+});
+
+test("the files for app links are JSON where the build has them, and never the app's page", async () => {
+  const { headers, body } = await server.inject("/.well-known/apple-app-site-association");
+  assert.deepEqual([headers["content-type"], body], ["application/json", "{}"]);
+  assert.equal((await server.inject("/.well-known/other")).statusCode, 404);
 });

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
+import fresh from "fresh";
 
 /** Best first. */
 const COMPRESSIONS = ["br", "gzip"] as const;
@@ -36,11 +37,14 @@ export function encode(text: string): Encoded {
   });
 }
 
-/** Sends the smallest form that the client accepts. */
+/** Sends the smallest form that the client accepts, or 304 if the client has it already. */
 export function sendEncoded(reply: FastifyReply, body: Encoded): FastifyReply {
   const offered = COMPRESSIONS.filter((compression) => body[compression]);
   const chosen = negotiate(reply.request.headers["accept-encoding"] ?? "", offered);
   reply.headers({ etag: body.etag, vary: "Accept-Encoding" });
+  // Some clients add "no-cache" to every conditional request, which is meant for proxies.
+  const condition = { "if-none-match": reply.request.headers["if-none-match"] };
+  if (fresh(condition, { etag: body.etag })) return reply.code(304).send();
   return chosen
     ? reply.header("content-encoding", chosen).send(body[chosen])
     : reply.send(body.plain);

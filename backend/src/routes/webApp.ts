@@ -2,7 +2,7 @@ import type { FastifyInstance } from "fastify";
 import { sendEncoded } from "./encodings";
 import { readWebFiles } from "./webFiles";
 
-const ASSET_FOLDER = /^\/(?:_expo|assets|generated)\//;
+const ASSET_FOLDER = /^\/(?:_expo|assets|generated|\.well-known)\//;
 const FILE_EXTENSION = /\.(?:css|gif|ico|jpe?g|js|json|map|png|svg|ttf|txt|webp|woff2?|xml)$/i;
 const SHARE_LINK = /^\/s\//i;
 

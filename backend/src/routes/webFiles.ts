@@ -10,6 +10,8 @@ export interface WebFile {
 }
 
 const COMPRESSED_COPY = /\.(?:br|gz)$/;
+/** It is JSON, but may have no extension. */
+const APPLE_APP_LINKS = "/.well-known/apple-app-site-association";
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /**
@@ -37,6 +39,7 @@ export function readWebFiles(root: string): Map<string, WebFile> {
 }
 
 function contentTypeOf(path: string): string {
+  if (path === APPLE_APP_LINKS) return "application/json";
   const type = mime.getType(path) ?? "application/octet-stream";
   return type.startsWith("text/") ? `${type}; charset=utf-8` : type;
 }
