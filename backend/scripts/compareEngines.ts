@@ -6,9 +6,10 @@ import { dirname, join } from "node:path";
 import { transformSync } from "@babel/core";
 import { buildSync } from "esbuild";
 import { fixtureGames } from "../src/testing/standIn";
-import { drawDigest } from "./digests";
+import { drawDigest, editDigest } from "./digests";
 
-const SEEDS = 300;
+const SEEDS = 150;
+const EDITED_SEEDS = 40;
 
 const HERMES_BUILDS: Record<string, string> = {
   "linux x64": "linux64-bin/hermes",
@@ -21,8 +22,9 @@ const games = fixtureGames();
 
 /** This Hermes has neither classes nor a fresh `let` for each turn of a loop, so both are lowered. */
 function programForHermes(): string {
-  const contents = `import { drawDigest } from "./digests";
-    for (const game of JSON.parse(${JSON.stringify(JSON.stringify(games))})) print(drawDigest(game, ${SEEDS}));`;
+  const contents = `import { drawDigest, editDigest } from "./digests";
+    for (const game of JSON.parse(${JSON.stringify(JSON.stringify(games))})) 
+      print(drawDigest(game, ${SEEDS}) + " " + editDigest(game, ${EDITED_SEEDS}));`;
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: import.meta.dirname },
     bundle: true,
@@ -42,14 +44,13 @@ function programForHermes(): string {
   );
 }
 
-function digestsOnHermes(hermes: string): number[] {
+function digestsOnHermes(hermes: string): string[] {
   const folder = mkdtempSync(join(tmpdir(), "hermes-"));
   try {
     writeFileSync(join(folder, "digests.js"), programForHermes());
     return execFileSync(hermes, ["-w", "-O", join(folder, "digests.js")], { encoding: "utf8" })
       .trim()
-      .split("\n")
-      .map(Number);
+      .split(/\r?\n/);
   } finally {
     rmSync(folder, { recursive: true });
   }
@@ -64,7 +65,8 @@ const hermes =
 if (hermes && existsSync(hermes)) {
   const digests = digestsOnHermes(hermes);
   games.forEach((game, index) => {
-    const [onNode, onHermes] = [drawDigest(game, SEEDS), digests[index]];
+    const onNode = `${drawDigest(game, SEEDS)} ${editDigest(game, EDITED_SEEDS)}`;
+    const onHermes = digests[index];
     console.log(
       `${onNode === onHermes ? "same     " : "DIFFERENT"} ${game.id}: Node ${onNode}, Hermes ${onHermes}`
     );

@@ -1,4 +1,7 @@
 import {
+  adapt,
+  choosableIds,
+  choose,
   drawSetup,
   encodeShare,
   findClashes,
@@ -17,25 +20,31 @@ import {
 
 /** Goes through every player count, with boxes, exclusions and options as the index says. */
 function variedSettings(game: Game, index: number): SetupSettings {
-  const oneIn = (chance: number, items: { id: string }[]): string[] =>
-    items.map(({ id }) => id).filter((id) => (hashText(`${id} ${index}`) >>> 8) % chance === 0);
   return settingsFor(game, {
     playerCount: game.minPlayers + (index % (game.maxPlayers - game.minPlayers + 1)),
-    disabledExpansionIds: oneIn(3, game.expansions),
-    excludedComponentIds: oneIn(12, game.components),
+    disabledExpansionIds: oneIn(3, game.expansions, index),
+    excludedComponentIds: oneIn(12, game.components, index),
     options: Object.fromEntries(
       game.options.map(({ id, values }) => [id, pick(values, `${id} ${index}`)?.id ?? ""])
     ),
   });
 }
 
+function oneIn(chance: number, items: { id: string }[], salt: number): string[] {
+  return items.map(({ id }) => id).filter((id) => (hashText(`${id} ${salt}`) >>> 8) % chance === 0);
+}
+
 function pick<T>(items: readonly T[], salt: string): T | undefined {
   return items[(hashText(salt) >>> 8) % items.length];
 }
 
-/** Redraws a piece, a whole step and something else, where each can be. */
+function sortedHandsOf(setup: Setup): ReturnType<typeof handsOf> {
+  return handsOf(setup).sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+}
+
+/** Redraws a component, a whole step and something else, where each can be. */
 function redrawn(game: Game, drawn: Setup, index: number): Setup {
-  const hands = handsOf(drawn).sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+  const hands = sortedHandsOf(drawn);
   const { key = "", seat } = pick(hands, `piece ${index}`) ?? {};
   const targets = [
     { key, seat, index: 0 },
@@ -65,6 +74,26 @@ export function drawDigest(game: Game, seedCount: number): number {
         )
       : draw.problems;
     digest = hashText(JSON.stringify([digest, outcome]));
+  }
+  return digest;
+}
+
+/** The same for choices, new settings and played components. */
+export function editDigest(game: Game, seedCount: number): number {
+  let digest = 0;
+  for (let index = 0; index < seedCount; index++) {
+    const playedComponentIds = oneIn(2, game.components, -index);
+    const settings = { ...variedSettings(game, index), playedComponentIds };
+    let draw = drawSetup(game, settings, hashText(`seed ${index}`));
+    for (let round = 1; round <= 2 && draw.ok; round++) {
+      const { key = "", seat } = pick(sortedHandsOf(draw.setup), `place ${index} ${round}`) ?? {};
+      const target = { key, seat, index: 0 };
+      const id = pick(choosableIds(game, draw.setup, target).sort(), `id ${index}`);
+      draw = id ? choose(game, draw.setup, target, id) : draw;
+      if (draw.ok)
+        draw = adapt(game, redrawn(game, draw.setup, index), variedSettings(game, index + round));
+    }
+    digest = hashText(JSON.stringify([digest, draw.ok ? shown(game, draw.setup) : draw.problems]));
   }
   return digest;
 }

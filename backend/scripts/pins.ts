@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { drawSetup, type Game, hashText, settingsFor } from "@randomizer/engine";
-import { drawDigest } from "./digests";
+import { drawDigest, editDigest } from "./digests";
 
 export const PINS_FILE: string = join(import.meta.dirname, "pins.json");
 
@@ -10,6 +10,7 @@ export interface Pin {
   dataVersion: number;
   data: number;
   draws: number;
+  edits: number;
   /** Seed 1 with default settings, so that a change can be read and not only detected. */
   example: string;
 }
@@ -25,6 +26,7 @@ export function pinOf(game: Game): Pin {
     dataVersion: game.dataVersion,
     data: dataDigest(game),
     draws: drawDigest(game, 200),
+    edits: editDigest(game, 40),
     example: dealt.flatMap(({ componentIds }) => componentIds).join(" "),
   };
 }

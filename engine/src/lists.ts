@@ -24,6 +24,12 @@ export function unique<T>(items: Iterable<T>): T[] {
   return [...new Set(items)];
 }
 
+/** The items of `list` that `others` lacks. */
+export function without<T>(list: readonly T[], others: readonly T[]): T[] {
+  const unwanted = new Set(others);
+  return list.filter((item) => !unwanted.has(item));
+}
+
 export function sum(numbers: readonly number[]): number {
   return numbers.reduce((total, number) => total + number, 0);
 }

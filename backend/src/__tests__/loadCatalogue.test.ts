@@ -73,6 +73,29 @@ const FAULTS = {
   "components: Cannot draw for 8": (file) => (file.maxPlayers = 8),
   "ruleset: Unknown": (file) => (file.ruleset = "nope"),
   "recipe: The recipe ruleset needs": (file) => delete file.recipe,
+  'recipe.steps.0.banned.0: "faction-nordic" and "faction-saxony" never share a seat': ({
+    recipe,
+  }) => (recipe.steps[0].banned = [["faction-nordic", "faction-saxony"]]),
+  "recipe.steps.3.avoided.0": ({ recipe, components }) =>
+    (recipe.steps[3].avoided = [
+      components
+        .filter(({ type }) => type === "structureBonus")
+        .slice(0, 2)
+        .map(({ id }) => id),
+    ]),
+  "recipe.steps.0.distinctBy: It never deals two": ({ recipe }) =>
+    (recipe.steps[0].distinctBy = "faction"),
+  "recipe.steps.7.when: Never holds, or an earlier": ({ recipe }) =>
+    recipe.steps.push(recipe.steps[3]),
+  "recipe.steps.4.when: Never holds": ({ recipe }) =>
+    (recipe.steps[4].when.without = ["wind-gambit"]),
+  "recipe.steps.2.supplies: No seat ever lacks": (file) => {
+    for (const one of file.components)
+      if (/vesna|fenris/.test(one.id)) one.attrs = { homeBaseOrder: 9 };
+  },
+  "notes.0.when: Never holds": ({ notes }) =>
+    (notes[0].when = { players: [7], without: ["invaders-from-afar"] }),
+  "mainType: No component": (file) => (file.mainType = "nope"),
   "id: Must match": (file) => (file.id = "other"),
 };
 
@@ -146,9 +169,18 @@ test("a catalogue past the size that the app accepts is refused", () => {
   assert.throws(() => load(edited((file) => (file.notes = notes))), /the app accepts 10485760/);
 });
 
-test("each game is served under a ruleset name that release 1.0.0 does not know, and is as pinned", () => {
+test("each game is served in the edition that release 2.0.0 deals, and is as pinned", () => {
   for (const { game } of loadCatalogue(BUILT_IN_CATALOGUE)) {
-    assert.match(game.ruleset, /@\d+$/);
+    assert.match(game.ruleset, /@2$/);
     assert.deepEqual(pinOf(game), readPins()[game.id], "Raise dataVersion, then run `npm run pin`");
   }
+});
+
+test("only a game that uses distinctBy asks for the newer edition", () => {
+  const withBoards = edited(({ recipe, components, terms }) => {
+    recipe.steps[0].distinctBy = "board";
+    terms.board = { name: "boards" };
+    for (const { attrs } of components.slice(0, 2)) attrs.board = 1;
+  });
+  assert.deepEqual([load(text).ruleset, load(withBoards).ruleset], ["recipe@2", "recipe@3"]);
 });

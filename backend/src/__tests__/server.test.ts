@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { readGame } from "@randomizer/engine";
+import sharp from "sharp";
 import { loadCatalogue } from "../catalogue/loadCatalogue";
 import { BUILT_IN_CATALOGUE } from "../paths";
 import { createServer } from "../server";
@@ -53,11 +54,15 @@ test("a client that refuses gzip gets plain JSON, and one with the ETag gets 304
     headers: { "accept-encoding": "gzip;q=0" },
   });
   assert.equal(first.json().games.length, entries.length);
-  const again = await server.inject({
-    url: "/catalogue",
-    headers: { "if-none-match": first.headers.etag },
-  });
-  assert.deepEqual([again.statusCode, again.body], [304, ""]);
+  const { etag } = first.headers;
+  for (const known of [etag, `"other", ${etag}`, "*"]) {
+    const headers = { "if-none-match": known, "cache-control": "no-cache" };
+    const again = await server.inject({ url: "/catalogue", headers });
+    assert.deepEqual(
+      [again.statusCode, again.body, again.headers["content-length"]],
+      [304, "", undefined]
+    );
+  }
 });
 
 test("every cover and emblem is drawn, and no two covers are alike", async () => {
@@ -69,8 +74,16 @@ test("every cover and emblem is drawn, and no two covers are alike", async () =>
   };
   const covers = await Promise.all(entries.map(({ game }) => picture(game.coverUrl)));
   assert.equal(new Set(covers).size, entries.length);
-  await Promise.all(
-    entries.flatMap(({ game }) => game.components.map(({ imageUrl }) => picture(imageUrl)))
+  const emblemUrls = entries.flatMap(({ game }) => game.components.map(({ imageUrl }) => imageUrl));
+  await Promise.all(emblemUrls.map((url) => picture(url.replace(".webp", ".svg"))));
+});
+
+test("an emblem is a bitmap of 256 pixels, transparent outside its outline", async () => {
+  const { headers, rawPayload } = await server.inject(entries[0].game.components[0].imageUrl);
+  const { format, width, hasAlpha } = await sharp(rawPayload).metadata();
+  assert.deepEqual(
+    [headers["content-type"], format, width, hasAlpha],
+    ["image/webp", "webp", 256, true]
   );
 });
 

@@ -1,8 +1,10 @@
-import { type Fault, faultsOfIssues, type Game, vetGame, withEdition } from "@randomizer/engine";
+import type { Game } from "@randomizer/engine";
+import { type Fault, faultsOfIssues, withEdition } from "@randomizer/engine/forServer";
 import * as v from "valibot";
 import { type Kit, kitSchema } from "../art/kit";
 import { conflictIn, type Cover, coverSchema, type Emblem, emblemSchema } from "../art/schema";
 import { artVersion } from "../art/version";
+import { vetGame } from "./vetGame";
 
 /** A game as the app receives it, with the artwork that its URLs stand for. */
 export interface CatalogueEntry {
@@ -54,7 +56,7 @@ export function readGameFile(content: unknown): GameFileReading {
     return message ? { field: `components.${index}.emblem`, message } : [];
   });
   const strays = Object.keys(emblems)
-    .filter((type) => !components.some((piece) => piece.type === type))
+    .filter((type) => !components.some((component) => component.type === type))
     .map((type) => ({ field: `emblems.${type}`, message: "No component has this type" }));
   const faults = [...conflicts, ...strays];
   if (faults.length > 0) return { ok: false, faults };
@@ -65,10 +67,10 @@ export function readGameFile(content: unknown): GameFileReading {
     ...Object.fromEntries(Object.entries(parsed.output).filter(([key]) => !ART_KEYS.includes(key))),
     coverUrl: `/art/${gameId}.svg?v=${version}`,
     expansions: expansions.map((expansion) => ({ ...expansion, gameId })),
-    components: components.map(({ emblem: _, ...piece }) => ({
-      ...piece,
+    components: components.map(({ emblem: _, ...component }) => ({
+      ...component,
       gameId,
-      imageUrl: `/art/${gameId}/${piece.id}.svg?v=${version}`,
+      imageUrl: `/art/${gameId}/${component.id}.webp?v=${version}`,
     })),
   });
   if (!reading.ok) return reading;

@@ -11,41 +11,10 @@ import { legalDeals } from "./support/bruteForce";
 import { assertEven } from "./support/evenness";
 import { draw, holds, idsIn, range } from "./support/games";
 import { entryOf, gameOf, settingsOf } from "./support/madeUpGame";
+import { smallRecipes } from "./support/smallRecipes";
 
-const IDS = [...range(1, 5).map((n) => `card-${n}`), ...range(1, 3).map((n) => `mat-${n}`)];
 const drawsOf = (count, game, settings) =>
   range(1, count).map((seed) => draw(game, settings, seed));
-
-const pairs = fc.array(fc.shuffledSubarray(IDS, { minLength: 2, maxLength: 2 }), { maxLength: 5 });
-const smallRecipes = fc
-  .record({
-    steps: fc.array(
-      fc.record({
-        type: fc.constantFrom("card", "card", "mat"),
-        to: fc.constantFrom("table", "seats"),
-        count: fc.constantFrom(1, 1, 2),
-        where: fc.constantFrom(undefined, undefined, { odd: 1 }, { low: 1 }),
-        optional: fc.constantFrom(false, false, true),
-      }),
-      { minLength: 1, maxLength: 3 }
-    ),
-    banned: pairs,
-    avoided: pairs,
-    playerCount: fc.integer({ min: 1, max: 3 }),
-    excluded: fc.subarray(IDS, { maxLength: 2 }),
-  })
-  .map(({ steps: bare, banned, avoided, playerCount, excluded }) => {
-    const lastStepOf = (pair) =>
-      bare.findLastIndex(({ type }) => pair.some((id) => id.startsWith(type)));
-    const steps = bare.map((step, index) => ({
-      ...step,
-      key: `step${index}`,
-      banned: banned.filter((pair) => lastStepOf(pair) === index),
-      avoided: avoided.filter((pair) => lastStepOf(pair) === index),
-    }));
-    const attrsOf = (n) => ({ odd: n % 2, low: Number(n <= 2) });
-    return [entryOf({ card: 5, mat: 3 }, steps, { attrsOf }), settingsOf(playerCount, excluded)];
-  });
 
 const handIn = (deal, key) =>
   deal
@@ -203,4 +172,29 @@ test("seats that tie for the lowest number start equally often", () => {
     drawsOf(1000, game, settingsOf(4)).map(({ turnOrder }) => turnOrder[0]),
     range(1, 4)
   );
+});
+
+test("no two seats share a board, and too few boards are named as such", () => {
+  const attrsOf = (n) => ({ board: Math.ceil(n / 2) });
+  const game = gameOf({ clan: 14 }, [{ type: "clan", distinctBy: "board" }], { attrsOf });
+  for (const setup of drawsOf(200, game, settingsOf(5))) {
+    assert.equal(new Set(idsIn(setup).map((id) => attrsOf(Number(id.slice(5))).board)).size, 5);
+  }
+  const allButTwoBoards = range(5, 14).map((n) => `clan-${n}`);
+  assert.deepEqual(checkSettings(game, settingsOf(3, allButTwoBoards)), [
+    { kind: "notEnoughGroups", type: "clan", group: "board", need: 3, have: 2 },
+  ]);
+});
+
+test("supplies asks only for what the worst deal needs", () => {
+  const steps = [{ type: "clan" }, { type: "home", supplies: "site" }];
+  const withHomes = (home, firstSite) =>
+    gameOf({ clan: 5, home }, steps, {
+      attrsOf: (n, type) => (type === "home" ? { site: firstSite + n } : n < 5 ? { site: n } : {}),
+    });
+  const homes = drawsOf(40, withHomes(1, 10), settingsOf(4)).map((setup) => idsIn(setup, "home"));
+  assert.deepEqual(new Set(homes.map(String)), new Set(["", "home-1"]));
+  assert.deepEqual(checkSettings(withHomes(2, 0), settingsOf(4)), [
+    { kind: "notEnough", type: "home", need: 3, have: 2 },
+  ]);
 });

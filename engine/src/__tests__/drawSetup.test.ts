@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { canDraw, checkSettings, drawSetup, readGame } from "..";
+import { canDraw, checkSettings, drawSetup, layOutResult, readGame } from "..";
 import { Random } from "../random";
 import { entryOf, gameOf, settingsOf } from "./support/madeUpGame";
 
@@ -133,5 +133,13 @@ test("the app leaves out a note or view that it cannot follow, and ignores other
   const views = [{ blocks: [{ shape: "spiral", take: [{ key: "hero" }] }] }];
   const { game } = readGame(entryOf({ hero: 2 }, [{ type: "hero" }], { notes, views, year: 2027 }));
   assert.deepEqual([game.notes.map(({ text }) => text), game.views], [["Kept"], []]);
-  assert.equal(canDraw({ ruleset: "recipe@3" }), false);
+  assert.equal(canDraw({ ruleset: "recipe@4" }), false);
+});
+
+test("a game of a newer edition cannot be drawn, but its saved result can be shown", () => {
+  const { setup } = drawSetup(gameOf({ hero: 4 }, [{ type: "hero" }]), settingsOf(2), 1);
+  const newer = entryOf({ hero: 4 }, [{ type: "hero", weighted: true }], { ruleset: "recipe@9" });
+  const { game } = readGame(newer);
+  assert.deepEqual(checkSettings(game, settingsOf(2)), [{ kind: "unknownRuleset" }]);
+  assert.equal(layOutResult(game, setup).seats[0].hands[0].components[0].component.name, "hero");
 });

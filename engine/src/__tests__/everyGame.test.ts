@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import {
   checkSettings,
+  componentsIn,
   drawSetup,
   encodeShare,
   excludableComponents,
@@ -9,7 +10,7 @@ import {
   notesFor,
   openShare,
   playerRange,
-  resultSchema,
+  setupSchema,
   rotateSector,
 } from "..";
 import * as fc from "fast-check";
@@ -63,9 +64,11 @@ for (const game of games) {
         settings,
         fc.array(seeds, { minLength: 3, maxLength: 3 }),
         (chosen, someSeeds) => {
+          // The engine has kept no check of a copy, so this one is made afresh.
+          const problems = checkSettings({ ...game }, chosen);
           for (const seed of someSeeds) {
             const outcome = drawSetup(game, chosen, seed);
-            assert.deepEqual(outcome.problems ?? [], checkSettings(game, chosen));
+            assert.deepEqual(outcome.problems ?? [], problems);
             if (outcome.ok) assertSound(game, chosen, outcome.setup);
           }
         }
@@ -111,9 +114,8 @@ for (const game of games) {
         const outcome = drawSetup(game, settings, seed);
         if (!outcome.ok) return;
         const setup = taps.reduce(rotateSector, outcome.setup);
-        const stamp = { id: "1", createdAt: "2027-01-06T00:00:00.000Z" };
-        const stored = v.parse(resultSchema, JSON.parse(JSON.stringify({ ...setup, ...stamp })));
-        assert.deepEqual(stored, { ...setup, ...stamp });
+        const stored = v.parse(setupSchema, JSON.parse(JSON.stringify(setup)));
+        assert.deepEqual(stored, setup);
         assert.match(encodeShare(stored), /^[\w-]+$/);
         assert.deepEqual(openShare(encodeShare(stored), games), { ok: true, setup });
       });
@@ -154,15 +156,16 @@ for (const game of games) {
       await holds(100, anySettings(game), seeds, (settings, seed) => {
         const { setup } = drawSetup(game, settings, seed);
         if (!setup) return;
-        const { seats, parts, notes } = layOutResult(game, setup);
+        const { seats, leading, sections, notes } = layOutResult(game, setup);
+        const all = [...leading, ...sections];
         const shown = [
-          ...seats.flatMap(({ hands }) => hands),
-          ...parts.flatMap(({ rows }) =>
-            rows.flatMap((row) => row.lines ?? row.sets?.map((pieces) => ({ pieces })) ?? row)
-          ),
-        ].flatMap(({ pieces = [] }) => pieces.filter(({ target }) => target));
+          ...seats.flatMap(({ hands }) => hands.flatMap(({ components }) => components)),
+          ...all.flatMap(({ blocks }) => blocks.flatMap(componentsIn)),
+        ].filter(({ target }) => target);
         assert.deepEqual(idsOf(shown).sort(), idsIn(setup).sort());
-        const texts = [...notes, ...parts.flatMap((part) => part.notes)].map(({ text }) => text);
+        const texts = [...notes, ...all.flatMap((section) => section.notes)].map(
+          ({ text }) => text
+        );
         assert.deepEqual(
           texts.toSorted(),
           notesFor(game, setup)

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { planFor } from "../draw/prepare";
+import { planTasks } from "../draw/prepare";
 import { isLegalOrder } from "../rulesets/age-of-innovation/__tests__/checker";
 import { assertEven, assertFits } from "./support/evenness";
 import { draws, gameOf, games, idsIn, idsOf, range, settingsOf } from "./support/games";
@@ -39,7 +39,7 @@ for (const game of games) {
     const middle = Math.min(game.minPlayers + 2, game.maxPlayers);
     for (const count of new Set([game.minPlayers, middle, game.maxPlayers])) {
       const setups = draws(SEEDS, game, count);
-      const { plan } = planFor(game, settingsOf(game, count));
+      const { plan } = planTasks(game, settingsOf(game, count));
       for (const { key, pool } of freeSteps(plan)) {
         assertEven(
           setups.flatMap((setup) => idsIn(setup, key)),

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { drawSetup, encodeShare, findToken, openShare } from "..";
+import { drawSetup, encodeShare, encodeNames, findNames, findToken, openShare } from "..";
+import { packNumbers, unpackNumbers } from "../share/packing";
 import { checkValueOf } from "../share/token";
 import { gameOf, settingsOf } from "./support/madeUpGame";
 
@@ -42,7 +43,7 @@ test("each reason for not showing a setup is told apart", () => {
   assert.equal(reasonWith([{ ...game, dataVersion: 2 }]), "olderData");
   assert.equal(reasonWith([game], encodeShare({ ...setup, dataVersion: 2 })), "newerData");
   assert.equal(reasonWith([{ ...game, ruleset: "newer" }]), "updateApp");
-  assert.equal(reasonWith([game], signed("3_anything")), "updateApp");
+  assert.equal(reasonWith([game], signed("4_anything")), "updateApp");
   assert.equal(reasonWith([game], signed("1_anything")), "malformed");
   assert.equal(reasonWith([gameOf({ hero: 20 }, [{ type: "hero" }])]), "drawsDifferently");
   assert.equal(reasonWith([game], "a".repeat(8193)), "tooLong");
@@ -82,4 +83,54 @@ test("an unknown option or value in a link gives a message, never another setup"
       drawSetup(withOption, settingsOf(2), 1)
     );
   }
+});
+
+test("any set of numbers is packed and unpacked unchanged", async () => {
+  const sets = fc.uniqueArray(fc.oneof(fc.nat(40), fc.nat(4000)));
+  await fc.assert(
+    fc.property(sets, (numbers) =>
+      assert.deepEqual(
+        unpackNumbers(packNumbers(numbers)),
+        numbers.toSorted((a, b) => a - b)
+      )
+    ),
+    { seed: 1 }
+  );
+});
+
+test("an edit that cannot be replayed gives a message, never another setup", () => {
+  const [head, check] = token.match(/^2(.*)(_\w{7})_\w{7}$/).slice(1);
+  for (const edit of ["c3s1i0n99", "c3s9i0n1", "d77", "a0", "a9", "a3zzv", "d3s1i0l5", "c1n0"]) {
+    const body = `3${head}_${edit}${check}`;
+    assert.equal(
+      openShare(`${body}_${checkValueOf(body)}`, [game]).reason,
+      "drawsDifferently",
+      edit
+    );
+  }
+});
+
+test("any names follow a link, however it is pasted, and damaged ones are dropped", async () => {
+  const names = fc.array(fc.string({ unit: "grapheme", minLength: 1 }), {
+    minLength: 1,
+    maxLength: 6,
+  });
+  await fc.assert(
+    fc.property(names, fc.nat(), (given, at) => {
+      const link = `https://example.org/s/${token}${encodeNames(["", ...given])}`;
+      for (const text of [
+        link,
+        `#1 tonight (${link}).`,
+        `#news ${link}`,
+        link.toUpperCase(),
+        `${link}\nsee you`,
+      ]) {
+        assert.deepEqual([findToken(text), findNames(text)], [token, ["", ...given]]);
+      }
+      const cut = link.slice(0, -1 - (at % 12));
+      assert.deepEqual([findToken(cut), findNames(cut)], [token, []]);
+    }),
+    { seed: 1 }
+  );
+  assert.equal(encodeNames(["", ""]), "");
 });

@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { sum } from "../lists";
 import { type Game, MAX_COMPONENTS } from "../model/game";
 import { idSchema, playerCountSchema, wholeNumber } from "../model/primitives";
-import { rulesetNameOf, rulesetOf } from "../rulesets";
+import { canDraw, rulesetNameOf, rulesetOf } from "../rulesets";
 import { Audit, type Fault } from "./audit";
 import { auditRecipe } from "./recipeFaults";
 
@@ -24,7 +24,7 @@ export function findFaults(game: Game): Fault[] {
   auditOptions(audit);
   auditDisplay(audit);
   if (game.recipe) auditRecipe(audit, game.recipe);
-  else if (rulesetNameOf(game) === "recipe") {
+  else if (canDraw(game) && rulesetNameOf(game) === "recipe") {
     audit.report("recipe", "The recipe ruleset needs a recipe");
   }
   return audit.faults;

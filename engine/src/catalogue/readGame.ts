@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { type Game, gameSchema, listingSchema } from "../model/game";
+import { type Game, gameSchema, type Listing, listingSchema } from "../model/game";
 import { canDraw } from "../rulesets";
 import { type Fault, faultsOfIssues } from "./audit";
 import { findFaults } from "./gameFaults";
@@ -11,14 +11,23 @@ const DISPLAY_LISTS = ["notes", "views", "turnLabels"];
 
 /**
  * Validates one catalogue entry for the app. A newer server may send more than this engine knows,
- * so unknown fields are ignored, and a note or view that it cannot follow is left out. A game with
- * a newer ruleset may have any shape, so only its listing is read.
+ * so unknown fields are ignored, and a note or view that it cannot follow is left out.
  */
 export function readGame(entry: unknown): GameReading {
-  const listing = v.safeParse(listingSchema, entry);
-  if (listing.success && !canDraw(listing.output)) {
-    return parseGame({ ...listing.output, expansions: [], components: [] });
-  }
+  const listing = readListing(entry);
+  if (!listing || canDraw(listing)) return readLeniently(entry);
+  // A newer edition cannot be drawn, but its names and views can still show a saved result.
+  const shown = readLeniently({ ...(entry as object), recipe: undefined });
+  return shown.ok ? shown : parseGame({ ...listing, expansions: [], components: [] });
+}
+
+/** What the list of games needs, at a small part of the cost of reading the whole game. */
+export function readListing(entry: unknown): Listing | undefined {
+  const parsed = v.safeParse(listingSchema, entry);
+  return parsed.success ? parsed.output : undefined;
+}
+
+function readLeniently(entry: unknown): GameReading {
   const reading = parseGame(entry);
   if (reading.ok) return reading;
 
@@ -32,7 +41,7 @@ export function readGame(entry: unknown): GameReading {
     hasPruned ||= kept.length < items.length;
     pruned[list] = kept;
   }
-  return hasPruned ? readGame(pruned) : reading;
+  return hasPruned ? readLeniently(pruned) : reading;
 }
 
 export function parseGame(entry: unknown): GameReading {

@@ -1,8 +1,7 @@
 import { range } from "../lists";
 import type { Component } from "../model/game";
 import { matchesWhere, type Recipe, type RecipeStep } from "../model/recipe";
-import { ALL_HANDS, TURN_ORDER } from "../model/setup";
-import { MAP_KEY } from "../rulesets/extras";
+import { ALL_HANDS, MAP_KEY, TURN_ORDER } from "../model/setup";
 import type { Audit } from "./audit";
 
 /** The dealer counts a step's hands in floating point, which holds 2,000 to the power of this. */
@@ -43,6 +42,7 @@ function auditStep(audit: Audit, field: string, step: RecipeStep, steps: RecipeS
   if (bundledBy && pool.some(({ attrs }) => attrs[bundledBy] === undefined)) {
     audit.report(`${field}.bundledBy`, `Every component in the pool needs "${bundledBy}"`);
   }
+  if (bundledBy && step.distinctBy) audit.report(`${field}.distinctBy`, "Cannot be bundled");
   if (bundledBy && steps.some((other) => other.type === type && other.key !== key)) {
     audit.report(`${field}.bundledBy`, "No other step may deal a bundled type");
   }
@@ -76,9 +76,10 @@ function auditPairs(audit: Audit, field: string, index: number, steps: RecipeSte
 function auditSpecialStep(audit: Audit, field: string, index: number, steps: RecipeStep[]): void {
   const step = steps[index];
   if (!step) return;
-  const { key, type, to, supplies, count, plusPlayers, ownSet, optional, bundledBy } = step;
+  const { key, type, to, supplies, count, plusPlayers, ownSet, optional, bundledBy, distinctBy } =
+    step;
   const isShared = steps.some((other) => other.type === type && other.key !== key);
-  if (to !== "seats" || optional || bundledBy || isShared || (ownSet && supplies)) {
+  if (to !== "seats" || optional || bundledBy || distinctBy || isShared || (ownSet && supplies)) {
     audit.report(field, "ownSet and supplies each need a plain step to seats, with its own type");
   }
   if (!supplies) return;

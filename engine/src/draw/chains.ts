@@ -1,23 +1,23 @@
-import { itemAt } from "../lists";
+import { itemAt, unique } from "../lists";
 import type { Component } from "../model/game";
 import type { Problem } from "../model/problem";
 import type { Place, Deal } from "../model/plan";
 import { Random } from "../random";
+import { fewOf, playedIn } from "./preferences";
 import { shortagesOf } from "./shortages";
 import { Dealer, fewestBreaks } from "./solver/dealer";
-import { Effort, GaveUp } from "./solver/effort";
+import { Effort, MAX_EFFORT, unlessGivenUp } from "./solver/effort";
 import { type Puzzle, puzzleOf } from "./solver/puzzle";
 import type { Chain, Task } from "./task";
 
 /** A chain that every seed can deal. One step under no limit needs no puzzle. */
-export interface SettledChain {
-  tasks: readonly Task[];
+export interface SettledChain extends Chain {
   solved?: { puzzle: Puzzle; allowedBreaks: readonly number[] };
 }
 
 /** Decides, for all seeds at once, whether a chain can be dealt, and which optional steps with it. */
 export function settleChain(chain: Chain, effort: Effort): SettledChain | Problem[] {
-  return unlessTangled(chain, () => {
+  const outcome = unlessGivenUp(() => {
     const required = chain.tasks.filter(({ step }) => !step.optional);
     const whole = solve(chain, effort);
     let settled = whole ?? solve({ ...chain, tasks: required }, effort);
@@ -32,15 +32,27 @@ export function settleChain(chain: Chain, effort: Effort): SettledChain | Proble
     if (!countsSuffice(chain)) dealChain(settled, new Map(), 0, effort);
     return settled;
   });
+  return outcome ?? [tooTangled(chain)];
 }
 
-export function unlessTangled<T>({ tasks }: Chain, work: () => T): T | Problem[] {
-  try {
-    return work();
-  } catch (error) {
-    if (!(error instanceof GaveUp)) throw error;
-    return [{ kind: "tooTangled", type: itemAt(tasks, tasks.length - 1).step.type }];
-  }
+export function tooTangled({ tasks }: Chain): Problem {
+  return { kind: "tooTangled", type: itemAt(tasks, tasks.length - 1).step.type };
+}
+
+/** Makes a chain deal as few played components as it can. If that is too hard, it ignores them. */
+export function avoidingPlayed(chain: SettledChain, playedIds: readonly string[]): SettledChain {
+  const ids = playedIn(chain, playedIds);
+  if (ids.length === 0) return chain;
+  const places = chain.tasks.flatMap((task) => task.places);
+  const free = unique(chain.tasks.flatMap(({ candidates }) => candidates));
+  const limits = [...chain.limits, ...fewOf(ids, chain, places, free)];
+  const effort = new Effort(MAX_EFFORT);
+  const avoiding = unlessGivenUp(() => {
+    const settled = solve({ tasks: chain.tasks, limits }, effort);
+    if (settled) dealChain(settled, new Map(), 0, effort);
+    return settled;
+  });
+  return avoiding ? { ...chain, solved: avoiding.solved } : chain;
 }
 
 function countsSuffice({ tasks, limits }: Chain): boolean {
@@ -50,10 +62,10 @@ function countsSuffice({ tasks, limits }: Chain): boolean {
 function solve(chain: Chain, effort: Effort): SettledChain | undefined {
   const { tasks, limits } = chain;
   if (shortagesOf(tasks).length > 0) return undefined;
-  if (tasks.length <= 1 && limits.length === 0) return { tasks };
+  if (tasks.length <= 1 && limits.length === 0) return chain;
   const puzzle = puzzleOf(chain, effort);
   const allowedBreaks = countsSuffice(chain) ? [0] : fewestBreaks(puzzle, effort);
-  return allowedBreaks && { tasks, solved: { puzzle, allowedBreaks } };
+  return allowedBreaks && { ...chain, solved: { puzzle, allowedBreaks } };
 }
 
 /** Blames the first step that cannot be dealt along with those before it. */
@@ -90,7 +102,7 @@ export function dealChain(
 export function fillPlaces(
   deal: Deal,
   places: readonly Place[],
-  components: readonly Component[]
+  components: readonly (Component | undefined)[]
 ): void {
   places.forEach(({ key, index }, order) => {
     const dealt = deal.get(key) ?? [];

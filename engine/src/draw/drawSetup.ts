@@ -22,5 +22,5 @@ export function drawPrepared(prepared: Prepared, seed: number): Draw {
   if (!isSeed(seed)) return blockedBy({ kind: "badSeed" });
   const deal: Deal = new Map();
   for (const chain of prepared.chains) dealChain(chain, deal, seed);
-  return finish(prepared, deal, { seed: seed >>> 0, redraws: [] });
+  return finish(prepared, deal, { seed: seed >>> 0, edits: [] });
 }

@@ -17,16 +17,21 @@ export function shortagesOf(tasks: readonly Task[]): Problem[] {
 /** Checks tasks that draw on one type: the plain count first, then the finer ones. */
 function shortagesOfType(tasks: readonly Task[]): Problem[] {
   const { step, components } = itemAt(tasks, 0);
-  const need = sum(tasks.map(({ places }) => places.length));
+  const need = sum(tasks.map(needOf));
   const have =
     components.length >= need ? need : new Set(tasks.flatMap((task) => task.components)).size;
   if (have < need) return [{ kind: "notEnough", type: step.type, need, have }];
   return tasks.map(finerShortageOf).filter((problem) => problem !== undefined);
 }
 
-function finerShortageOf({ step, components, places }: Task): Problem | undefined {
+function needOf({ step, places }: Task): number {
+  return step.follows?.leastPool ?? places.length;
+}
+
+function finerShortageOf(task: Task): Problem | undefined {
+  const { step, components } = task;
   const { type, key } = step;
-  const need = places.length;
+  const need = needOf(task);
   if (components.length < need)
     return { kind: "notEnoughFor", type, key, need, have: components.length };
   const group = step.distinctBy ?? step.bundledBy;

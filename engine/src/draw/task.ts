@@ -41,8 +41,18 @@ export function tasksFor(step: Step, playerCount: number, excluded: ReadonlySet<
   }));
 }
 
+/** A component that lacks the attribute is a group by itself. */
 export function firstOfEachGroup(components: readonly Component[], attr: string): Component[] {
-  return groupedBy(components, ({ attrs }) => attrs[attr]).map((group) => itemAt(group, 0));
+  const groups = groupedBy(components, (component) => component.attrs[attr] ?? component);
+  return groups.map((group) => itemAt(group, 0));
+}
+
+/** Whether dealing `candidate` brings the component with this id, by itself or in its bundle. */
+export function brings({ step, components }: Task, candidate: Component, id: string): boolean {
+  const { bundledBy } = step;
+  if (!bundledBy) return candidate.id === id;
+  const bundle = candidate.attrs[bundledBy];
+  return components.some((other) => other.id === id && other.attrs[bundledBy] === bundle);
 }
 
 export function shareComponents(a: Step, b: Step): boolean {

@@ -1,9 +1,9 @@
+import { fillPlaces } from "../draw/chains";
+import { firstOfEachGroup, type Task } from "../draw/task";
 import { unique } from "../lists";
 import type { Component } from "../model/game";
-import { handsOf, type Setup } from "../model/setup";
-import { fillPlaces } from "../draw/chains";
 import type { Deal } from "../model/plan";
-import { firstOfEachGroup, type Task } from "../draw/task";
+import { handsOf, type Setup } from "../model/setup";
 
 /** Puts a setup's ids back into the places that they were dealt to. Undefined if one has none. */
 export function readDeal(tasks: readonly Task[], setup: Setup): Deal | undefined {
@@ -25,8 +25,8 @@ export function readDeal(tasks: readonly Task[], setup: Setup): Deal | undefined
           components.push(component);
         }
         const own = places.filter((place) => place.seat === seat);
-        if (hand)
-          fillPlaces(deal, own, bundledBy ? firstOfEachGroup(components, bundledBy) : components);
+        const dealt = bundledBy ? firstOfEachGroup(components, bundledBy) : components;
+        if (hand) fillPlaces(deal, own, dealt);
       }
     }
   }

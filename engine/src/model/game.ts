@@ -17,10 +17,14 @@ import { viewSchema } from "./view";
 /** Copies count too. */
 export const MAX_COMPONENTS = 2000;
 
+/** A line that says more than a name does. */
+const detailEntries = { detail: optionalTextSchema, detailKo: optionalTextSchema };
+
 const expansionSchema = v.object({
   id: idSchema,
   gameId: idSchema,
   ...labelSchema.entries,
+  ...detailEntries,
   /** This player count, and every higher one, needs this expansion. */
   neededFromPlayers: v.optional(playerCountSchema),
   /** Nothing is drawn from this expansion while that one is off. */
@@ -33,9 +37,7 @@ const componentSchema = v.object({
   expansionId: v.nullish(idSchema, null),
   type: keySchema,
   ...labelSchema.entries,
-  /** What the component does or needs, where its name does not say. */
-  detail: optionalTextSchema,
-  detailKo: optionalTextSchema,
+  ...detailEntries,
   imageUrl: v.string(),
   attrs: v.optional(attrsSchema, () => ({})),
 });
@@ -45,7 +47,7 @@ const optionSchema = v.object({
   id: keySchema,
   ...labelSchema.entries,
   values: v.pipe(
-    v.array(v.object({ id: idSchema, ...labelSchema.entries })),
+    v.array(v.object({ id: idSchema, ...labelSchema.entries, ...detailEntries })),
     v.minLength(2),
     v.maxLength(6)
   ),
@@ -78,6 +80,8 @@ const noteSchema = v.object({
   text: textSchema,
   textKo: optionalTextSchema,
   section: v.optional(keySchema),
+  /** Puts it with the map, on every player's card, or beside the order of play. */
+  about: v.optional(v.picklist(["map", "players", "order"])),
   when: v.optional(
     v.strictObject({
       ...conditionSchema.entries,
@@ -102,6 +106,7 @@ export const listingSchema = v.object({
   maxPlayers: playerCountSchema,
   dataVersion: dataVersionSchema,
   ruleset: textSchema,
+  expansions: v.fallback(v.array(labelSchema), () => []),
 });
 
 export const gameSchema = v.object({
@@ -110,6 +115,8 @@ export const gameSchema = v.object({
   components: v.pipe(v.array(componentSchema), v.maxLength(MAX_COMPONENTS)),
   /** Plural names of component types, and of groups such as Gaia Project's boards. */
   terms: v.optional(v.record(keySchema, termSchema), () => ({})),
+  /** The type that players know a setup by. By default, the first that is dealt to seats. */
+  mainType: v.optional(keySchema),
   /** In the order that the table is set up. */
   headings: v.optional(v.array(headingSchema), () => []),
   notes: v.optional(v.array(noteSchema), () => []),
@@ -119,6 +126,7 @@ export const gameSchema = v.object({
   recipe: v.optional(recipeSchema),
 });
 
+export type Listing = v.InferOutput<typeof listingSchema>;
 export type Option = v.InferOutput<typeof optionSchema>;
 export type Expansion = v.InferOutput<typeof expansionSchema>;
 export type Component = v.InferOutput<typeof componentSchema>;

@@ -1,9 +1,10 @@
 import { range } from "../lists";
 import type { Situation } from "./condition";
 import type { Component, Game } from "./game";
-import type { RuleName } from "./problem";
 import type { Setup } from "./setup";
-import type { Pools } from "../settings/pools";
+
+/** The components of one type that the expansions in play offer at this count, in id order. */
+export type Pools = (type: string) => readonly Component[];
 
 /** Where one component goes. */
 export interface Place {
@@ -18,18 +19,19 @@ export interface Place {
 export type Deal = Map<string, (Component | undefined)[]>;
 
 /**
- * Every rule is of one form: a zone holds at most `most` components of a group. That lets the dealer
- * see which components and places are alike, and count the deals that are left.
+ * Every rule has one form: a zone of places holds at most `most` components of a group. That lets
+ * the dealer see which components and places are alike, and count the deals that are left.
  */
 export interface Limit {
-  name: RuleName;
+  /** Names the rule in a problem. */
+  name: string;
   /** The steps that it ties together, in dealing order. */
   keys: readonly string[];
   most: number;
   groupsOf(component: Component): readonly (string | number | undefined)[];
   /** By default, all of the steps' places are one zone. */
   zonesOf?(place: Place): readonly number[];
-  /** Advice is broken, as seldom as can be, where no deal follows it. */
+  /** Advice may be broken where no deal follows it, and then as few times as possible. */
   isAdvice?: boolean;
 }
 
@@ -52,14 +54,18 @@ export interface Step {
   ownSet?: boolean;
   /** Left out when it cannot be dealt, so it never blocks a draw. */
   optional?: boolean;
-  /** No two components dealt may share this attribute. */
+  /** No two components dealt may share this attribute. One that lacks it is free. */
   distinctBy?: string;
   /** Components that share this attribute are dealt together, and count as one. */
   bundledBy?: string;
   /** For components whose order means nothing: the numeric attribute to list them by. */
   listedBy?: string;
+  /** Where a new player count moves the places: a name for each, so that an edit can match them. */
+  placeNames?: readonly string[];
   /** Makes the step follow from the others. Its ruleset sees to it that the pool suffices. */
   follows?: {
+    /** The pool that suffices for any deal of the other steps. */
+    leastPool: number;
     isNeeded(place: Place, deal: Deal): boolean;
     /** Its components differ in this attribute from those of every other step. */
     apartBy?: string;
@@ -75,7 +81,8 @@ export interface Plan {
   extras?(
     deal: Deal,
     turnOrder: readonly number[],
-    map: { seed: number; keptFrom?: Setup }
+    /** The map of `before` stays if these settings allow it. */
+    map: { seed: number; before?: Setup }
   ): Partial<Setup> | null;
 }
 
@@ -100,7 +107,7 @@ export function isExcludable({ method = "pick" }: Step): boolean {
 }
 
 /** A limit that keeps components with one value of `attr` apart. */
-export function distinct(name: RuleName, attr: string, keys: string[]): Limit {
+export function distinct(name: string, attr: string, keys: string[]): Limit {
   return { name, keys, most: 1, groupsOf: ({ attrs }) => [attrs[attr]] };
 }
 

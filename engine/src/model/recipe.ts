@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { conditionSchema } from "./condition";
+import { conditionSchema, holds, type Situation } from "./condition";
 import { attrsSchema, idSchema, keySchema, playerCountSchema, wholeNumber } from "./primitives";
 
 // Strict objects throughout: a field that this engine would ignore could make its deal illegal.
@@ -7,7 +7,6 @@ import { attrsSchema, idSchema, keySchema, playerCountSchema, wholeNumber } from
 const idPairsSchema = v.pipe(v.array(v.strictTuple([idSchema, idSchema])), v.maxLength(200));
 
 const recipeStepSchema = v.strictObject({
-  /** Of the steps that share a key, the first whose condition holds is dealt. */
   key: keySchema,
   type: keySchema,
   when: v.optional(conditionSchema),
@@ -18,6 +17,7 @@ const recipeStepSchema = v.strictObject({
   where: v.optional(attrsSchema),
   optional: v.optional(v.boolean()),
   bundledBy: v.optional(keySchema),
+  distinctBy: v.optional(keySchema),
   banned: v.optional(idPairsSchema),
   avoided: v.optional(idPairsSchema),
   /** Every seat has a set of these components to itself. */
@@ -41,6 +41,16 @@ export const recipeSchema = v.strictObject({
 
 export type RecipeStep = v.InferOutput<typeof recipeStepSchema>;
 export type Recipe = v.InferOutput<typeof recipeSchema>;
+
+/** Of the steps that share a key, the first whose condition holds. */
+export function stepsInPlay(recipe: Recipe | undefined, situation: Situation): RecipeStep[] {
+  const inPlay: RecipeStep[] = [];
+  for (const step of recipe?.steps ?? []) {
+    const isTaken = inPlay.some(({ key }) => key === step.key);
+    if (!isTaken && holds(step.when, situation)) inPlay.push(step);
+  }
+  return inPlay;
+}
 
 export function matchesWhere({ where }: RecipeStep, attrs: Record<string, unknown>): boolean {
   for (const attr in where) if (attrs[attr] !== where[attr]) return false;

@@ -1,9 +1,11 @@
-import type { Game } from "../model/game";
+import * as v from "valibot";
+import type { Game, Listing } from "../model/game";
+import type { Ruleset } from "../model/ruleset";
+import { commonSetupSchema, type Hand, handsOf, type Setup } from "../model/setup";
 import { ageOfInnovation } from "./age-of-innovation";
 import { arnak } from "./arnak";
 import { gaiaProject } from "./gaia-project";
 import { recipe } from "./recipe";
-import type { Ruleset } from "../model/ruleset";
 
 const RULESETS = new Map<string, Ruleset>([
   ["age-of-innovation", ageOfInnovation],
@@ -12,27 +14,40 @@ const RULESETS = new Map<string, Ruleset>([
   ["recipe", recipe],
 ]);
 
+export const EXTRAS = [...RULESETS.values()].flatMap(({ extras }) => extras ?? []);
+
+export const setupSchema: typeof commonSetupSchema = v.object(
+  Object.assign({}, commonSetupSchema.entries, ...EXTRAS.map(({ schema }) => schema))
+);
+
+/** What was dealt, and then what a ruleset adds. */
+export function shownHandsOf(setup: Setup): Hand[] {
+  return [...handsOf(setup), ...EXTRAS.flatMap((extras) => extras.handsOf(setup))];
+}
+
+/** The newest edition that this engine can deal. */
+const EDITION = 3;
+
 /**
- * Rises whenever an older engine would deal some game wrongly. The server adds it to each
- * ruleset's name, so that such an app finds the name unknown and asks for an update.
+ * The ruleset's name, with the oldest edition of the engine that deals this game rightly. An
+ * older app finds that name unknown, and asks for an update for this game alone.
  */
-const EDITION = 2;
-
-export function withEdition(game: Pick<Game, "ruleset">): string {
-  return `${rulesetNameOf(game)}@${EDITION}`;
+export function withEdition(game: Game): string {
+  const edition = game.recipe?.steps.some(({ distinctBy }) => distinctBy) ? 3 : 2;
+  return `${rulesetNameOf(game)}@${edition}`;
 }
 
-/** The name without its edition. Undefined for an edition newer than this engine. */
-export function rulesetNameOf({ ruleset }: Pick<Game, "ruleset">): string | undefined {
-  const [name, edition = 1] = ruleset.split("@");
-  return Number(edition) <= EDITION ? name : undefined;
+export function rulesetNameOf({ ruleset }: Pick<Listing, "ruleset">): string {
+  return ruleset.split("@")[0] ?? "";
 }
 
-export function rulesetOf(game: Pick<Game, "ruleset">): Ruleset | undefined {
-  return RULESETS.get(rulesetNameOf(game) ?? "");
+/** Whatever the edition, so that a saved result can still be shown. */
+export function rulesetOf(game: Pick<Listing, "ruleset">): Ruleset | undefined {
+  return RULESETS.get(rulesetNameOf(game));
 }
 
 /** False for a game that needs a newer version of the app. */
-export function canDraw(game: Pick<Game, "ruleset">): boolean {
-  return rulesetOf(game) !== undefined;
+export function canDraw(game: Pick<Listing, "ruleset">): boolean {
+  const [, edition = 1] = game.ruleset.split("@");
+  return rulesetOf(game) !== undefined && Number(edition) <= EDITION;
 }

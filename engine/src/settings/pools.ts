@@ -1,9 +1,7 @@
 import { byId } from "../lists";
 import type { Situation } from "../model/condition";
 import type { Component, Game } from "../model/game";
-
-/** The components of one type that the expansions in play offer at this player count, in id order. */
-export type Pools = (type: string) => readonly Component[];
+import type { Pools } from "../model/plan";
 
 /** One physical component, with the attributes that decide whether it is in play. */
 interface Copy {

@@ -1,13 +1,7 @@
 import { idsOf, itemAt } from "../lists";
 import { holds, type Situation } from "../model/condition";
 import type { Expansion, Game, Option } from "../model/game";
-import type { Choices, SetupSettings } from "../model/setup";
-
-export const DEFAULT_CHOICES: Choices = {
-  playerCount: 2,
-  disabledExpansionIds: [],
-  excludedComponentIds: [],
-};
+import type { SetupSettings } from "../model/setup";
 
 export interface PlayerRange {
   min: number;
@@ -83,46 +77,4 @@ export function optionsInEffect(
     .filter(({ isDefault }) => !isDefault)
     .map(({ option, value }) => [option.id, value.id]);
   return options.length > 0 ? { options: Object.fromEntries(options.sort()) } : {};
-}
-
-/** An exclusion follows a component to the revised component that replaces it. */
-export function withRevisions(game: Game, excludedIds: readonly string[]): Set<string> {
-  const ids = new Set(excludedIds);
-  for (let size = 0; size < ids.size;) {
-    size = ids.size;
-    for (const { id, attrs } of game.components) if (ids.has(attrs.replaces as string)) ids.add(id);
-  }
-  return ids;
-}
-
-/** Turns a host's choices into settings that suit the game as it is now. */
-export function settingsFor(game: Game, choices: Choices = DEFAULT_CHOICES): SetupSettings {
-  const { disabledExpansionIds, knownExpansionIds, options } = choices;
-  const on = otherExpansionIds(game, disabledExpansionIds);
-  // A host who has switched any expansion off lacks some, and so most likely lacks a new one.
-  const enabledExpansionIds =
-    knownExpansionIds && on.length < game.expansions.length
-      ? on.filter((id) => knownExpansionIds.includes(id))
-      : on;
-  const { min, max } = playerRange(game, enabledExpansionIds);
-  const known = new Set(idsOf(game.components));
-  return {
-    gameId: game.id,
-    playerCount: Math.min(max, Math.max(min, choices.playerCount)),
-    enabledExpansionIds,
-    excludedComponentIds: [...withRevisions(game, choices.excludedComponentIds)].filter((id) =>
-      known.has(id)
-    ),
-    ...(options && { options }),
-  };
-}
-
-export function choicesFor(game: Game, settings: SetupSettings): Choices {
-  return {
-    playerCount: settings.playerCount,
-    disabledExpansionIds: otherExpansionIds(game, settings.enabledExpansionIds),
-    knownExpansionIds: idsOf(game.expansions),
-    excludedComponentIds: settings.excludedComponentIds,
-    options: settings.options,
-  };
 }

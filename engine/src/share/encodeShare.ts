@@ -1,24 +1,39 @@
+import type { Edit } from "../model/edit";
 import type { Setup } from "../model/setup";
-import { fingerprintOf, handEditsOf } from "../rulesets/extras";
-import { checkValueOf, FORMAT, writeToken } from "./token";
+import { EXTRAS } from "../rulesets";
+import { checkValueOf, nameInLink, writeToken } from "./token";
 
 export function encodeShare(setup: Setup): string {
-  const { gameId, dataVersion, seed, settings, disabledExpansionIds, redraws } = setup;
+  const { gameId, dataVersion, seed, settings, disabledExpansionIds, edits = [] } = setup;
+  const format = formatOf(setup);
+  const namesOf = (ids: readonly string[] = []): string[] =>
+    ids.map((id) => nameInLink(id, format));
   const listsOn = settings.enabledExpansionIds.length < disabledExpansionIds.length;
   return writeToken({
-    format: redraws ? FORMAT : 1,
+    format,
     gameId,
     dataVersion,
     seed,
     playerCount: settings.playerCount,
     listed: listsOn ? "on" : "off",
-    expansionIds: listsOn ? settings.enabledExpansionIds : disabledExpansionIds,
-    excludedComponentIds: settings.excludedComponentIds,
+    expansionNames: namesOf(listsOn ? settings.enabledExpansionIds : disabledExpansionIds),
+    excludedNames: namesOf(settings.excludedComponentIds),
+    playedNames: namesOf(settings.playedComponentIds),
     options: optionsOf(setup),
-    redraws: redraws ?? [],
-    handEdits: handEditsOf(setup),
+    edits: edits.map((edit) =>
+      edit.kind === "redraw" ? { ...edit, excludedNames: namesOf(edit.excludedIds) } : edit
+    ),
+    handEdits: EXTRAS.map((extras) => extras.handEditsOf(setup)).join(""),
     resultCheck: resultCheckOf(setup),
   });
+}
+
+/** The oldest format that suits, so that a friend with an older app can open it too. */
+function formatOf({ edits, settings }: Setup): number {
+  if (!edits) return 1;
+  const isPlainRedraw = (edit: Edit): boolean =>
+    edit.kind === "redraw" && edit.count === undefined && edit.excludedIds.length === 0;
+  return edits.every(isPlainRedraw) && !settings.playedComponentIds ? 2 : 3;
 }
 
 /** Lists values rather than objects, so that the order of keys in storage cannot matter. */
@@ -30,7 +45,7 @@ export function resultCheckOf(setup: Setup): string {
       sections.map(({ key, componentIds }) => [key, componentIds]),
       seats.map(({ componentIds }) => componentIds),
       turnOrder ?? startingSeat,
-      ...fingerprintOf(setup),
+      ...EXTRAS.flatMap((extras) => extras.fingerprintOf(setup)),
       ...optionsOf(setup),
     ])
   );

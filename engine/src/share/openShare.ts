@@ -1,14 +1,21 @@
-import { drawPrepared } from "../draw/drawSetup";
-import { prepare, type Prepared } from "../draw/prepare";
-import { redraw, redrawKeysOf } from "../edit/redraw";
-import { optionsInEffect, otherExpansionIds, settingsFor } from "../settings/situation";
+import { drawPrepared, drawSetup } from "../draw/drawSetup";
+import type { Draw } from "../draw/finish";
+import { blockedBy, prepare } from "../draw/prepare";
+import { adapt } from "../edit/adapt";
+import { choose, numberedIdsOf } from "../edit/choose";
+import { MAX_EDITS, targetKeysOf } from "../edit/edits";
+import { redrawTarget } from "../edit/redraw";
+import { idsOf, itemAt } from "../lists";
 import type { Game } from "../model/game";
 import type { Setup, SetupSettings } from "../model/setup";
-import { canDraw } from "../rulesets";
-import { withHandEdits } from "../rulesets/extras";
+import { canDraw, EXTRAS } from "../rulesets";
+import { settingsFor } from "../settings/choices";
+import { planOf, settingsInEffect } from "../settings/plan";
+import { optionsInEffect, otherExpansionIds } from "../settings/situation";
+import { settingsBefore } from "../settings/switches";
 import { resultCheckOf } from "./encodeShare";
 import { tidyToken } from "./findToken";
-import { readToken, type Share, type TokenFault } from "./token";
+import { nameInLink, readToken, type Share, type SharedEdit, type TokenFault } from "./token";
 
 export type OpenedShare =
   | { ok: true; setup: Setup }
@@ -24,27 +31,54 @@ export function openShare(token: string, games: readonly Game[]): OpenedShare {
   if (!game) return { ok: false, reason: "unknownGame" };
   if (!canDraw(game)) return { ok: false, reason: "updateApp" };
 
-  const settings = settingsOf(share, game);
+  const settings = sharedSettings(share, game);
   if (share.dataVersion < game.dataVersion) return { ok: false, reason: "olderData", settings };
   if (share.dataVersion > game.dataVersion) return { ok: false, reason: "newerData", settings };
 
   const isFirstFormat = share.format === 1;
   const knowsOptions = Object.keys(settings.options ?? {}).length === share.options.length;
-  const prepared = prepare(game, settings);
-  const drawn =
-    prepared.ok && knowsOptions && (isFirstFormat ? drawAsFirstFormat : replay)(prepared, share);
-  const setup = drawn && withHandEdits(drawn, share.handEdits);
+  const draw = knowsOptions && (isFirstFormat ? drawAsFirstFormat : replay)(game, settings, share);
+  const setup =
+    draw &&
+    draw.ok &&
+    EXTRAS.reduce((now, extras) => extras.withHandEdits(now, share.handEdits), draw.setup);
   return setup && resultCheckOf(setup) === share.resultCheck
     ? { ok: true, setup }
     : { ok: false, reason: isFirstFormat ? "olderData" : "drawsDifferently", settings };
 }
 
-/** Leaves out the expansions, components, options and values that the game does not have. */
-function settingsOf(share: Share, game: Game): SetupSettings {
-  const { playerCount, listed, expansionIds, excludedComponentIds } = share;
-  const disabledExpansionIds =
-    listed === "off" ? expansionIds : otherExpansionIds(game, expansionIds);
-  const settings = settingsFor(game, { playerCount, disabledExpansionIds, excludedComponentIds });
+/** The id of the game that a token is for, if the token is whole. */
+export function gameIdIn(token: string): string | undefined {
+  const share = readToken(tidyToken(token));
+  return typeof share === "string" ? undefined : share.gameId;
+}
+
+function idsNamed(
+  names: readonly string[],
+  items: readonly { id: string }[],
+  format: number
+): string[] {
+  if (names.length === 0) return [];
+  const named = new Set(names);
+  return idsOf(items)
+    .filter((id) => named.has(nameInLink(id, format)))
+    .sort();
+}
+
+/** The settings after the last edit, less whatever the game does not have. */
+function sharedSettings(share: Share, game: Game): SetupSettings {
+  const { format, playerCount, listed, edits } = share;
+  const expansionIds = idsNamed(share.expansionNames, game.expansions, format);
+  // Format 2 lists only the draw's exclusions first, and each redraw's after it.
+  const later = edits.flatMap((edit) =>
+    format < 3 && edit.kind === "redraw" ? edit.excludedNames : []
+  );
+  const settings = settingsFor(game, {
+    playerCount,
+    disabledExpansionIds: listed === "off" ? expansionIds : otherExpansionIds(game, expansionIds),
+    excludedComponentIds: idsNamed([...share.excludedNames, ...later], game.components, format),
+    playedComponentIds: idsNamed(share.playedNames, game.components, format),
+  });
   // A token has no capitals, which an option's id may.
   const values = new Map(share.options);
   const options = Object.fromEntries(
@@ -53,21 +87,45 @@ function settingsOf(share: Share, game: Game): SetupSettings {
   return { ...settings, ...optionsInEffect(game, { ...settings, options }) };
 }
 
-function replay(prepared: Prepared, { seed, redraws }: Share): Setup | false {
-  const keys = redrawKeysOf(prepared.plan);
-  let draw = drawPrepared(prepared, seed);
-  for (const { keyNumber, excludedIds, ...place } of redraws) {
-    if (!draw.ok) break;
-    draw = redraw(prepared.game, draw.setup, { key: keys[keyNumber] ?? "", ...place }, excludedIds);
-  }
-  return draw.ok && draw.setup;
+/** Goes back through the edits to the settings of the draw, and then makes each edit again. */
+function replay(game: Game, last: SetupSettings, { format, seed, edits: shared }: Share): Draw {
+  if (shared.length > MAX_EDITS) return blockedBy({ kind: "tooManyEdits", max: MAX_EDITS });
+  const edits = shared.map((edit) =>
+    edit.kind === "redraw"
+      ? { ...edit, excludedIds: idsNamed(edit.excludedNames, game.components, format) }
+      : edit
+  );
+  const settings = edits.reduceRight(
+    (later, edit) => [settingsBefore(game, itemAt(later, 0), edit), ...later],
+    [settingsInEffect(game, last)]
+  );
+  return edits.reduce(
+    (draw, edit, index) =>
+      draw.ok ? editAgain(game, draw.setup, edit, itemAt(settings, index + 1)) : draw,
+    drawSetup(game, itemAt(settings, 0), seed)
+  );
 }
 
-/** In format 1 only a recipe named who starts. Elsewhere the seats' numbers were the order of play. */
-function drawAsFirstFormat(prepared: Prepared, { seed }: Share): Setup | false {
-  const plan = prepared.game.recipe ? prepared.plan : { ...prepared.plan, turnOrders: undefined };
+function editAgain(game: Game, setup: Setup, edit: SharedEdit, after: SetupSettings): Draw {
+  if (edit.kind === "adapt") return adapt(game, setup, after);
+  const plan = planOf(game, setup.settings)?.plan;
+  const key = (plan && targetKeysOf(plan)[edit.keyNumber]) ?? "";
+  const target = { ...edit, key };
+  return edit.kind === "redraw"
+    ? redrawTarget(game, setup, target, after.excludedComponentIds)
+    : choose(game, setup, target, numberedIdsOf(game, key)[edit.idNumber] ?? "");
+}
+
+/**
+ * In format 1 only a recipe named who starts, and elsewhere the seats' numbers were the order of
+ * play. Such a link still opens for any data file whose `dataVersion` has not risen since.
+ */
+function drawAsFirstFormat(game: Game, settings: SetupSettings, { seed }: Share): Draw {
+  const prepared = prepare(game, settings);
+  if (!prepared.ok) return prepared;
+  const plan = game.recipe ? prepared.plan : { ...prepared.plan, turnOrders: undefined };
   const draw = drawPrepared({ ...prepared, plan }, seed);
-  if (!draw.ok) return false;
-  const { turnOrder, redraws: _, ...setup } = draw.setup;
-  return turnOrder ? { ...setup, startingSeat: turnOrder[0] } : setup;
+  if (!draw.ok) return draw;
+  const { turnOrder, edits: _, ...setup } = draw.setup;
+  return { ok: true, setup: turnOrder ? { ...setup, startingSeat: turnOrder[0] } : setup };
 }

@@ -1,19 +1,18 @@
 import { chunked, range } from "../lists";
-import type { Row } from "./rows";
-
-export type Grid = Extract<Row, { kind: "grid" }>;
+import type { Grid } from "./shown";
 
 /** Cuts a grid into equal strips of at most `most` columns, so that each column stays whole. */
 export function foldGrid(grid: Grid, most: number): Grid[] {
   const stripCount = Math.ceil(grid.columnCount / Math.max(1, most));
   const columnCount = Math.ceil(grid.columnCount / stripCount);
   if (!grid.labels) {
-    // Unlabelled columns mean nothing, so the pieces keep their reading order instead.
+    // Unlabelled columns mean nothing, so the components keep their reading order instead.
     const lines = grid.lines.flatMap((line) => {
       const span = Math.min(line.span, columnCount);
-      return chunked(line.pieces, Math.floor(columnCount / span)).map((pieces) => ({
+      return chunked(line.components, Math.floor(columnCount / span)).map((components, index) => ({
         ...line,
-        pieces,
+        pile: index === 0 ? line.pile : undefined,
+        components,
         span,
       }));
     });
@@ -21,16 +20,16 @@ export function foldGrid(grid: Grid, most: number): Grid[] {
   }
   return range(Math.ceil(grid.columnCount / columnCount)).map((strip) => {
     const isInStrip = (column: number): boolean => Math.floor(column / columnCount) === strip;
-    const lines = grid.lines.map(({ pieces, span, seat }) => ({
-      seat,
-      pieces: pieces.filter((_, index) => isInStrip(index * span)),
-      span: Math.min(span, columnCount),
+    const lines = grid.lines.map((line) => ({
+      ...line,
+      components: line.components.filter((_, index) => isInStrip(index * line.span)),
+      span: Math.min(line.span, columnCount),
     }));
     return {
-      kind: "grid",
+      ...grid,
       columnCount,
       labels: grid.labels?.filter((_, column) => isInStrip(column)),
-      lines: lines.filter(({ pieces }) => pieces.length > 0),
+      lines: lines.filter(({ components }) => components.length > 0),
     };
   });
 }

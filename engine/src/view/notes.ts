@@ -1,48 +1,70 @@
-import { situationOf } from "../settings/situation";
 import { holds } from "../model/condition";
 import type { Game, Note } from "../model/game";
-import { handsOf, type Setup } from "../model/setup";
+import { type Hand, handsOf, type Setup } from "../model/setup";
 import { rulesetOf } from "../rulesets";
+import { planInputOf } from "../settings/plan";
+import type { ShownNote } from "./shown";
 
-/** `{first}` and `{last}` are seat numbers. A ruleset may offer more. */
-export const SEAT_FIGURES = ["first", "last"];
+/** A note names the seats that play first and last as `{first}` and `{last}`. */
+export const SEAT_FIGURES = ["first", "last"] as const;
 export const FIGURE = /\{(\w+)\}/g;
 
-/** The game's lines for the table that apply to this setup, with their figures filled in. */
-export function notesFor(game: Game, setup: Setup): Note[] {
-  const hands = handsOf(setup);
-  const situation = situationOf(game, setup.settings);
-  const isInOneSeat = (ids: string[]): boolean =>
-    setup.seats.some(({ componentIds }) => ids.every((id) => componentIds.includes(id)));
+export type SeatFigures = Record<(typeof SEAT_FIGURES)[number], number>;
 
-  const applies = ({ section, when = {} }: Note): boolean => {
-    const { drawnAny, drawnAll = [], drawnIn, inOneSeat } = when;
-    const isDrawn = (id: string): boolean =>
-      hands.some(
-        ({ key, componentIds }) => (drawnIn?.includes(key) ?? true) && componentIds.includes(id)
-      );
-    return (
-      (!section || hands.some(({ key }) => key === section)) &&
-      holds(when, situation) &&
-      (drawnAny?.some(isDrawn) ?? true) &&
-      drawnAll.every(isDrawn) &&
-      (!inOneSeat || isInOneSeat(inOneSeat))
-    );
-  };
+/** Puts the seats into a note's text. */
+export type FillSeats = (text: string, seats: SeatFigures) => string;
 
-  const figures = figuresOf(game, setup);
-  const filled = (text: string): string =>
-    text.replace(FIGURE, (whole, name: string) => String(figures.get(name) ?? whole));
-  return game.notes
-    .filter(applies)
-    .map((note) => ({ ...note, text: filled(note.text), textKo: filled(note.textKo) }));
+function fillFigures(text: string, figures: Record<string, number> = {}): string {
+  const byName = new Map(Object.entries(figures));
+  return text.replace(FIGURE, (whole, name: string) => String(byName.get(name) ?? whole));
 }
 
-function figuresOf(game: Game, setup: Setup): Map<string, number | undefined> {
-  const { playerCount } = setup.settings;
+/** The game's lines for the table that apply to this setup, with their figures filled in. */
+export function notesFor(
+  game: Game,
+  setup: Setup,
+  fillSeats: FillSeats = fillFigures
+): ShownNote[] {
+  const ruleset = rulesetOf(game);
+  const input = planInputOf(game, setup.settings);
+  const dealt = handsOf(setup);
+  const hands = [...dealt, ...(ruleset?.freeChoices?.(input, setup) ?? [])];
+
+  /** The hands that make a note apply. Undefined if it does not. */
+  const subjectsOf = ({ section, when = {} }: Note): Hand[] | undefined => {
+    if (!holds(when, input)) return undefined;
+    if (section && !dealt.some(({ key }) => key === section)) return undefined;
+    const { drawnAny, drawnAll = [], drawnIn, inOneSeat } = when;
+    const holding = (ids: string[]): Hand[] =>
+      hands.filter(
+        ({ key, componentIds }) =>
+          (drawnIn?.includes(key) ?? true) && ids.some((id) => componentIds.includes(id))
+      );
+    const seatsWithAll = (ids: string[]): Hand[] =>
+      setup.seats
+        .filter(({ componentIds }) => ids.every((id) => componentIds.includes(id)))
+        .flatMap(({ seat }) => dealt.filter((hand) => hand.seat === seat).slice(0, 1));
+    const found = [
+      ...(drawnAny ? [holding(drawnAny)] : []),
+      ...drawnAll.map((id) => holding([id])),
+      ...(inOneSeat ? [seatsWithAll(inOneSeat)] : []),
+    ];
+    return found.every(({ length }) => length > 0) ? found.flat() : undefined;
+  };
+
+  const [figures, seats] = [ruleset?.figures?.of(game, setup), seatFiguresOf(setup)];
+  // Seats go in last, since a player's name may look like a figure.
+  const filled = (text: string): string => fillSeats(fillFigures(text, figures), seats);
+  return game.notes.flatMap((note) => {
+    const subjects = subjectsOf(note)?.map(({ key, seat }) => ({ key, seat }));
+    return subjects
+      ? { ...note, text: filled(note.text), textKo: filled(note.textKo), subjects }
+      : [];
+  });
+}
+
+function seatFiguresOf({ settings: { playerCount }, turnOrder, startingSeat }: Setup): SeatFigures {
   // A result of format 1 may name only who starts, or take the seats in their order.
-  const first = setup.turnOrder?.[0] ?? setup.startingSeat ?? 1;
-  const last = setup.turnOrder?.[playerCount - 1] ?? (first - 1 || playerCount);
-  const own = rulesetOf(game)?.figures?.of(game, setup);
-  return new Map(Object.entries({ first, last, ...own }));
+  const first = turnOrder?.[0] ?? startingSeat ?? 1;
+  return { first, last: turnOrder?.[playerCount - 1] ?? (first - 1 || playerCount) };
 }

@@ -12,15 +12,18 @@ function* handsOf(pool, size) {
 
 function* dealsOf([step, ...later], pieces, players) {
   if (!step) return yield [];
-  const { key, type, to, count, where = {} } = step;
+  const { key, type, to, count, where = {}, distinctBy } = step;
   const pool = pieces.filter(
     (piece) =>
       piece.type === type &&
       Object.entries(where).every(([attr, value]) => piece.attrs[attr] === value)
   );
   for (const hand of handsOf(pool, to === "seats" ? count * players : count)) {
+    const values = hand.flatMap(({ attrs }) => attrs[distinctBy] ?? []);
+    if (new Set(values).size < values.length) continue;
     const laid = hand.map(({ id }, index) => ({
       key,
+      index,
       id,
       seat: to === "seats" ? 1 + Math.floor(index / count) : 0,
     }));
@@ -29,8 +32,9 @@ function* dealsOf([step, ...later], pieces, players) {
   }
 }
 
-/** The best deals, each a list of `{ key, seat, id }`: with optional steps kept, then advice. */
-export function legalDeals({ recipe, components }, { playerCount, excludedComponentIds }) {
+/** The best deals, each a list of `{ key, index, seat, id }`: with optional steps kept, then advice. */
+export function legalDeals({ recipe, components }, settings, { ignoresAdvice = false } = {}) {
+  const { playerCount, excludedComponentIds } = settings;
   const pieces = components.filter(({ id }) => !excludedComponentIds.includes(id));
   const pairs = (list) => [
     ...new Set(
@@ -59,6 +63,7 @@ export function legalDeals({ recipe, components }, { playerCount, excludedCompon
     const withStep = legalWith([...kept, step]);
     if (withStep.length > 0) [deals] = [withStep, kept.push(step)];
   }
+  if (ignoresAdvice) return deals;
   const ranks = Map.groupBy(deals, (deal) => meetings(deal, avoided, () => true));
   return ranks.get(Math.min(...ranks.keys())) ?? [];
 }

@@ -1,5 +1,5 @@
 /** Thrown when a search has cost more effort than it was given. */
-export class GaveUp extends Error {}
+class GaveUp extends Error {}
 
 /** Counts work rather than time, so that every phone gives up at the same point. */
 export class Effort {
@@ -11,5 +11,15 @@ export class Effort {
   }
 }
 
-/** What checking one setup, or one redraw, may take. */
+/** Undefined if the work ran out of effort. */
+export function unlessGivenUp<T>(work: () => T): T | undefined {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof GaveUp) return undefined;
+    throw error;
+  }
+}
+
+/** What checking one setup, or one try at an edit, may take. */
 export const MAX_EFFORT = 250_000;

@@ -4,14 +4,15 @@ import {
   type Limit,
   type Plan,
   type PlanInput,
+  type Pools,
   type Step,
   stepOf,
 } from "../../model/plan";
-import type { Pools } from "../../settings/pools";
-import { unique } from "../../lists";
+import { range, unique } from "../../lists";
 
 const ROUNDS = 6;
 const SETS = 7;
+const COLUMNS = 4;
 
 /** The final round tile covers round 6's discipline, so that one does not count. */
 const twoOfADiscipline: Limit = {
@@ -48,13 +49,24 @@ export function planAgeOfInnovation({ pools, playerCount, options }: PlanInput):
       stepOf(pools, "roundScoring", ROUNDS),
       stepOf(pools, "finalScoring", 1),
       stepOf(pools, "bookAction", 3, { listedBy: "books" }),
-      stepOf(pools, "innovation", 2 * Math.max(playerCount, 2) + 2),
+      innovationStep(pools, playerCount),
       stepOf(pools, "competency", 12, { method: "shuffle" }),
       ...(playerCount === 1 ? soloSteps(pools) : multiplayerSteps(pools, playerCount)),
     ],
     limits: [twoOfADiscipline, finalTileDiffers, ...latestRounds.map(Number).map(noneAfter)],
     turnOrders: clockwise(playerCount),
   };
+}
+
+/** The display grows upward, and each tile of a short top row spans two columns. */
+function innovationStep(pools: Pools, playerCount: number): Step {
+  const count = 2 * Math.max(playerCount, 2) + 2;
+  const short = count % COLUMNS;
+  const placeNames = range(count).map((index) => {
+    const column = index < short ? 2 * index : (index - short) % COLUMNS;
+    return `${Math.floor((count - 1 - index) / COLUMNS)} ${column}`;
+  });
+  return stepOf(pools, "innovation", count, { placeNames });
 }
 
 function draftSteps(pools: Pools, playerCount: number): Step[] {

@@ -9,7 +9,7 @@ import {
 } from "../../model/plan";
 import type { Component } from "../../model/game";
 
-type Part = Required<Pick<Plan, "steps" | "limits">>;
+type PlanPart = Required<Pick<Plan, "steps" | "limits">>;
 
 export function planArnak(input: PlanInput): Plan {
   const { pools, playerCount } = input;
@@ -34,11 +34,11 @@ function isOverlay({ attrs }: Component): boolean {
 }
 
 /** An overlay covers only the research track, so it needs a side of the main board beneath it. */
-function templePart({ pools, excludedIds }: PlanInput): Part {
+function templePart({ pools, excludedIds }: PlanInput): PlanPart {
   const temple = stepOf(pools, "templeSide", 1);
   if (!temple.pool.some(isOverlay)) return { steps: [temple], limits: [] };
   const island = stepOf(pools, "island", 1, {
-    follows: { isNeeded: (_, deal) => dealtTo(deal, "templeSide").some(isOverlay) },
+    follows: { leastPool: 1, isNeeded: (_, deal) => dealtTo(deal, "templeSide").some(isOverlay) },
   });
   const noOverlay: Limit = {
     name: "island",
@@ -60,9 +60,9 @@ function resourceStep({ pools, playerCount }: PlanInput): Step {
 }
 
 /** Depends on what the expansions hold, never on exclusions: those block the draw instead. */
-function leaderPart({ pools, playerCount, excludedIds }: PlanInput): Part {
+function leaderPart({ pools, playerCount, excludedIds }: PlanInput): PlanPart {
   const leaders = pools("leader");
-  const toSeats = (count: number, options: Partial<Step>, ...limits: Limit[]): Part => ({
+  const toSeats = (count: number, options: Partial<Step>, ...limits: Limit[]): PlanPart => ({
     steps: [stepOf(pools, "leader", count, { toSeats: true, ...options })],
     limits,
   });

@@ -1,13 +1,6 @@
 import * as v from "valibot";
 import { idSchema, idsSchema, playerCountSchema, wholeNumber } from "../../model/primitives";
-
-const sectorRotationSchema = wholeNumber(0, 5);
-
-const placementSchema = v.object({
-  sectorId: idSchema,
-  position: wholeNumber(0, 9),
-  rotation: sectorRotationSchema,
-});
+import type { Setup } from "../../model/setup";
 
 const deepSpacePlacementSchema = v.object({
   tileId: idSchema,
@@ -25,12 +18,16 @@ const lostFleetSchema = v.object({
 });
 
 export const extrasEntries = {
-  mapLayout: v.nullable(v.array(placementSchema)),
   /** By position: the rotations before anyone turned a sector. */
-  drawnRotations: v.optional(v.array(sectorRotationSchema)),
+  drawnRotations: v.optional(v.array(wholeNumber(0, 5))),
   lostFleet: v.optional(lostFleetSchema),
 };
 
-export type Placement = v.InferOutput<typeof placementSchema>;
 export type DeepSpacePlacement = v.InferOutput<typeof deepSpacePlacementSchema>;
 export type LostFleet = v.InferOutput<typeof lostFleetSchema>;
+
+/** Any setup will do, since only Gaia Project's have these fields. */
+export interface GaiaSetup extends Setup {
+  drawnRotations?: number[];
+  lostFleet?: LostFleet;
+}

@@ -1,10 +1,14 @@
 import * as v from "valibot";
 import { flagSchema, keySchema, playerCountSchema, wholeNumber } from "../../model/primitives";
 import type { Ruleset } from "../../model/ruleset";
+import { extras } from "./extras";
+import { freeFactions } from "./freeFactions";
 import { planGaiaProject } from "./plan";
 
 export const gaiaProject: Ruleset = {
   plan: planGaiaProject,
+  extras,
+  freeChoices: freeFactions,
   reads: {
     attrs: {
       faction: { board: keySchema, automa: flagSchema, usesTerraformingOrder: flagSchema },

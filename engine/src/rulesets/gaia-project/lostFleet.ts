@@ -12,11 +12,12 @@ const THREE_STEP_COLORS = 3;
 export function lostFleetSteps(input: PlanInput): Step[] {
   const { pools, playerCount } = input;
   const { ships } = interspaceSetFor(playerCount);
+  const techShips = ships.filter((id) => id !== ARTIFACT_SHIP);
   const steps = [
     extensionStep(input),
     stepOf(pools, "economyOverlay", 1),
-    stepOf(pools, "shipFederation", ships.length),
-    stepOf(pools, "shipTech", ships.filter((id) => id !== ARTIFACT_SHIP).length),
+    stepOf(pools, "shipFederation", ships.length, { placeNames: ships }),
+    stepOf(pools, "shipTech", techShips.length, { placeNames: techShips }),
     stepOf(pools, "homeColor", 7, { method: "shuffle" }),
   ];
   if (ships.includes(ARTIFACT_SHIP)) steps.push(stepOf(pools, "artifact", playerCount));

@@ -6,9 +6,12 @@ import {
   type Step,
   stepOf,
 } from "../../model/plan";
+import type { GaiaSetup } from "./extrasSchema";
 import { finishLostFleet, lostFleetSteps } from "./lostFleet";
-import { boardFor, LOST_FLEET } from "./map/board";
+import { type Board, boardFor, boardOf, clashesOn, LOST_FLEET } from "./map/board";
 import { drawSectors } from "./map/drawSectors";
+import { resetRotations } from "./map/rotations";
+import { CENTRAL_SECTOR_IDS } from "./map/shapes";
 
 export function planGaiaProject(input: PlanInput): Plan {
   const { pools, playerCount, expansionIds, options } = input;
@@ -32,15 +35,27 @@ export function planGaiaProject(input: PlanInput): Plan {
     steps,
     limits: factions.length > 1 ? [distinct("automaBoard", "board", factionKeys)] : [],
     turnOrders: clockwise(playerCount),
-    extras: (deal, turnOrder, { seed, keptFrom }) => {
-      const mapLayout = keptFrom?.mapLayout ?? drawSectors(board, seed);
+    extras: (deal, turnOrder, { seed, before }): Partial<GaiaSetup> | null => {
+      const kept: GaiaSetup | undefined = before && allowsMapOf(board, before) ? before : undefined;
+      const mapLayout = kept?.mapLayout ?? drawSectors(board, seed);
       if (!mapLayout) return null;
-      const drawnRotations = keptFrom?.drawnRotations ?? mapLayout.map(({ rotation }) => rotation);
+      const drawnRotations = kept?.drawnRotations ?? mapLayout.map(({ rotation }) => rotation);
       const map = { mapLayout, drawnRotations };
       if (!hasLostFleet) return map;
       return { ...map, lostFleet: finishLostFleet(board.shape, deal, turnOrder, seed) };
     },
   };
+}
+
+/** Judges the map as it was drawn, since turns by hand are the table's own business. */
+function allowsMapOf(board: Board, setup: GaiaSetup): boolean {
+  const { centers, centralPositions } = board.shape;
+  const drawn = resetRotations(setup).mapLayout ?? [];
+  return (
+    boardOf(setup).shape.centers === centers &&
+    centralPositions.every((at) => CENTRAL_SECTOR_IDS.includes(drawn[at]?.sectorId ?? "")) &&
+    clashesOn(board, drawn).length === 0
+  );
 }
 
 function factionSteps({ pools, playerCount, options }: PlanInput): Step[] {

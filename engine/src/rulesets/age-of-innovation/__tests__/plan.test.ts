@@ -91,14 +91,12 @@ test("the standard setup is legal, and shown as seven sets and three open bonuse
     for (const setup of draws(100, game, count, { options })) {
       assert.deepEqual(innovationViolations(setup), []);
       assert.equal(idsIn(setup, "map")[0], count <= 3 ? "map-1-3" : "map-3-5");
-      const [{ sets }, , open] = layOutResult(game, setup).parts.find(
-        ({ id }) => id === "setTerrain"
-      ).rows;
+      const [{ sets }, open] = layOutResult(game, setup).leading[0].blocks;
       assert.deepEqual(
         sets.map((set) => set.map(({ component }) => component.type).join()),
         Array(7).fill("terrain,faction,roundBonus")
       );
-      assert.equal(open.pieces.length, 3);
+      assert.equal(open.components.length, 3);
     }
   }
 });
@@ -118,4 +116,14 @@ test("the draft goes clockwise from the first seat, and bonuses back from the la
     assert.match(notesOf(game, setup), new RegExp(`each clockwise from seat ${first}`));
     assert.match(notesOf(game, setup), new RegExp(`counter-clockwise from seat ${last}`));
   }
+});
+
+test("round tiles say that they pay for what is taken in that round", () => {
+  const names = game.components
+    .filter(({ type }) => type === "roundScoring")
+    .map(({ name }) => name);
+  assert.deepEqual(
+    names.filter((name) => /per (city|innovation|spade) \//.test(name)),
+    []
+  );
 });

@@ -118,3 +118,9 @@ test("solo orders the rival's five pairs, and says that it starts", () => {
   assert.equal(idsIn(setup, "rivalTile").length, 5);
   assert.match(notesOf(arnak, setup), /The rival starts every round/);
 });
+
+test("the Snake Temple says how the supply of assistants is stacked", () => {
+  const notesWith = (on) => notesOf(arnak, draws(1, arnak, 2, { on, only: ["temple-snake"] })[0]);
+  assert.match(notesWith([]), /two stacks of 3/);
+  assert.match(notesWith([LEADERS]), /two stacks of 4/);
+});

@@ -1,6 +1,5 @@
 import { itemAt } from "../../../lists";
-import type { Setup } from "../../../model/setup";
-import type { Placement } from "../extrasSchema";
+import type { Placement, Setup } from "../../../model/setup";
 import { distanceFromOrigin, type Hex, NEIGHBORS, SECTOR_HEXES, shifted, turned } from "./hex";
 import { type MapShape, shapeFor } from "./shapes";
 import { HOME_PLANET_TYPES, type PlanetType, SECTOR_FACES, type SectorFace } from "./tiles";

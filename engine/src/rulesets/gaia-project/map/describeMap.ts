@@ -1,5 +1,5 @@
-import type { Setup } from "../../../model/setup";
-import type { DeepSpacePlacement, Placement } from "../extrasSchema";
+import type { Placement } from "../../../model/setup";
+import type { DeepSpacePlacement, GaiaSetup } from "../extrasSchema";
 import { boardOf } from "./board";
 import { type Hex, SECTOR_HEXES, shifted, turned } from "./hex";
 import { DEEP_SPACE_FACES, interspaceSetFor, type PlanetType, SECTOR_FACES } from "./tiles";
@@ -41,17 +41,23 @@ export interface Interspace extends MapTile {
 
 /** Everything on the map, in board coordinates. */
 export interface MapDescription {
+  /** Degrees clockwise by which the whole map lies turned on the table. */
+  tilt: number;
   sectors: PlacedSector[];
   deepSpace: NumberedTile[];
   interspaces: Interspace[];
 }
 
-export function describeMap(setup: Setup): MapDescription {
+/** The Automa reads the map by rows, so its top edge must be a level line of five hexes. */
+const SOLO_FLEET_TILT = -30;
+
+export function describeMap(setup: GaiaSetup): MapDescription {
   const { settings, mapLayout, lostFleet } = setup;
   const { centers, holes, deepSpaceSlots } = boardOf(setup).shape;
   const { ships, others } = interspaceSetFor(settings.playerCount);
   const contents = holes.map((hex, hole) => ({ hex, content: lostFleet?.interspaces[hole] }));
   return {
+    tilt: lostFleet && settings.playerCount === 1 ? SOLO_FLEET_TILT : 0,
     sectors: (mapLayout ?? []).flatMap((placement) => {
       const center = centers[placement.position];
       return center ? [describeSector(placement, center)] : [];

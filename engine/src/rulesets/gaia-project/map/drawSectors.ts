@@ -1,5 +1,5 @@
 import { Random } from "../../../random";
-import type { Placement } from "../extrasSchema";
+import type { Placement } from "../../../model/setup";
 import { type Board, clashesOn, ROTATIONS } from "./board";
 import { CENTRAL_SECTOR_IDS, type MapShape } from "./shapes";
 

@@ -1,5 +1,5 @@
-import type { Setup } from "../../../model/setup";
-import type { Placement } from "../extrasSchema";
+import type { Placement, Setup } from "../../../model/setup";
+import type { GaiaSetup } from "../extrasSchema";
 import { boardOf, type Clash, clashesOn, ROTATIONS } from "./board";
 
 /** Touching planets that must stay apart. A drawn map has none until someone turns a sector. */
@@ -25,14 +25,14 @@ export function rotateSector<T extends Setup>(setup: T, position: number): T {
   );
 }
 
-export function resetRotations<T extends Setup>(setup: T): T {
+export function resetRotations<T extends GaiaSetup>(setup: T): T {
   return withRotations(
     setup,
     ({ position, rotation }) => setup.drawnRotations?.[position] ?? rotation
   );
 }
 
-export function isTurnedByHand({ mapLayout, drawnRotations }: Setup): boolean {
+export function isTurnedByHand({ mapLayout, drawnRotations }: GaiaSetup): boolean {
   return (
     mapLayout?.some(({ position, rotation }) => rotation !== drawnRotations?.[position]) ?? false
   );

@@ -182,7 +182,7 @@ test("teammates sit side by side, and the teams take turns", () => {
 test("a shortage of battlefields says that the boxes' own hold only two", () => {
   const settings = settingsOf(unmatched, 4, { on: ["robin-hood-vs-bigfoot", "houdini-vs-genie"] });
   const [{ cause, tooSmall }] = explainShortages(unmatched, settings);
-  assert.deepEqual([cause, tooSmall], ["boxes", { count: 3, maxPlayers: 2 }]);
+  assert.deepEqual([cause, tooSmall], ["expansions", { count: 3, maxPlayers: 2 }]);
 });
 
 test("a box whose base is off is not in play", () => {

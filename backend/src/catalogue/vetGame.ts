@@ -1,14 +1,23 @@
-import { checkSettings } from "../draw/drawSetup";
-import { planFor } from "../draw/prepare";
-import { settingsFor } from "../settings/situation";
-import { range, sum } from "../lists";
-import type { Game } from "../model/game";
-import type { SetupSettings } from "../model/setup";
-import { rulesetOf } from "../rulesets";
-import { FIGURE, SEAT_FIGURES } from "../view/notes";
-import type { Fault } from "./audit";
-import { POOL_ATTRS } from "./gameFaults";
-import { type GameReading, parseGame } from "./readGame";
+import {
+  canDraw,
+  checkSettings,
+  type Game,
+  settingsFor,
+  type SetupSettings,
+} from "@randomizer/engine";
+import {
+  type Fault,
+  FIGURE,
+  type GameReading,
+  parseGame,
+  planTasks,
+  POOL_ATTRS,
+  range,
+  rulesetOf,
+  SEAT_FIGURES,
+  sum,
+} from "@randomizer/engine/forServer";
+import { idleRules } from "./idleRules";
 
 const MAX_PER_SETUP = 200;
 
@@ -17,11 +26,12 @@ export function vetGame(entry: unknown): GameReading {
   const reading = parseGame(entry);
   if (!reading.ok) return reading;
   const { game } = reading;
-  const faults = rulesetOf(game)
+  const faults = canDraw(game)
     ? [
         ...unknownFields(entry, game),
         ...strayAttrs(game),
         ...missingWords(game),
+        ...idleRules(game),
         ...variantsOf(game).flatMap((settings) => drawFaults(game, settings)),
       ]
     : [{ field: "ruleset", message: `Unknown ruleset "${game.ruleset}"` }];
@@ -61,9 +71,9 @@ function strayAttrs(game: Game): Fault[] {
 function missingWords(game: Game): Fault[] {
   const { recipe, headings, terms, notes } = game;
   const faults: Fault[] = [];
-  recipe?.steps.forEach(({ key, type, bundledBy = type }, index) => {
+  recipe?.steps.forEach(({ key, type, bundledBy = type, distinctBy = type }, index) => {
     const field = `recipe.steps.${index}`;
-    for (const term of new Set([type, bundledBy])) {
+    for (const term of new Set([type, bundledBy, distinctBy])) {
       if (Object.keys(terms).includes(term)) continue;
       faults.push({ field, message: `"terms" has no entry for "${term}"` });
     }
@@ -71,7 +81,7 @@ function missingWords(game: Game): Fault[] {
       faults.push({ field, message: `"headings" has no entry for "${key}"` });
     }
   });
-  const figures = [...SEAT_FIGURES, ...(rulesetOf(game)?.figures?.names ?? [])];
+  const figures: string[] = [...SEAT_FIGURES, ...(rulesetOf(game)?.figures?.names ?? [])];
   notes.forEach(({ text, textKo }, index) => {
     for (const figure of `${text} ${textKo}`.match(FIGURE) ?? []) {
       if (figures.includes(figure.slice(1, -1))) continue;
@@ -94,7 +104,7 @@ function variantsOf(game: Game): SetupSettings[] {
 function drawFaults(game: Game, settings: SetupSettings): Fault[] {
   const { playerCount, options } = settings;
   const when = `for ${playerCount} with every expansion on${options ? ` and ${JSON.stringify(options)}` : ""}`;
-  const size = sum(planFor(game, settings)?.tasks.map(({ places }) => places.length) ?? []);
+  const size = sum(planTasks(game, settings)?.tasks.map(({ places }) => places.length) ?? []);
   if (size > MAX_PER_SETUP) {
     return [
       { field: "recipe.steps", message: `Deals more than ${MAX_PER_SETUP} components ${when}` },
