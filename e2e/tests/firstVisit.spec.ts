@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { ICON_NAMES } from "../../frontend/src/components/shared/iconNames";
+import { ICON_NAMES } from "../../frontend/src/components/ui/iconNames";
 import { visitHome } from "../support/visitHome";
 import { startWatchedServer } from "../support/watchedServer";
 

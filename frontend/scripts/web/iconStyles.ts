@@ -1,5 +1,5 @@
 import glyphMap from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json";
-import { ICON_NAMES } from "../../src/components/shared/iconNames";
+import { ICON_NAMES } from "../../src/components/ui/iconNames";
 import { subset } from "./subset";
 
 const FONT_FILE =

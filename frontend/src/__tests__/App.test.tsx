@@ -5,8 +5,8 @@ import axios from "axios";
 import * as Clipboard from "expo-clipboard";
 import { AccessibilityInfo, Linking, Text } from "react-native";
 import { App } from "../App";
-import { ErrorBoundary } from "../components/shared/ErrorBoundary";
-import { recordOf } from "../store/history/records";
+import { ErrorBoundary } from "../components/ui/ErrorBoundary";
+import { recordOf } from "../store/history/historyStore";
 import { eraseEntries } from "../store/storage/entries";
 import { builtInGame } from "./builtInGame";
 

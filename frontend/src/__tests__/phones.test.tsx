@@ -4,8 +4,8 @@ import Constants from "expo-constants";
 import { AccessibilityInfo, Appearance, Linking, Platform, TextInput } from "react-native";
 import { App } from "../App";
 import { refetchCatalogue } from "../store/catalogueStore";
-import { recordOf } from "../store/history/records";
-import { prefer, randomizeCount } from "../store/preferences";
+import { recordOf } from "../store/history/historyStore";
+import { setPreference, randomizeCount } from "../store/preferences";
 import { eraseEntries } from "../store/storage/entries";
 import { builtInGame } from "./builtInGame";
 
@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 test("the fifth draw's ad waits until the seed dialog has gone, which on iOS takes a moment", async () => {
-  await act(() => prefer(randomizeCount, 4));
+  await act(() => setPreference(randomizeCount, 4));
   await press(/Gaia Project/);
   await press(/Use a seed/);
   await fireEvent.changeText(screen.getByLabelText("Seed"), "7");

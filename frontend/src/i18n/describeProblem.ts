@@ -1,6 +1,6 @@
 import type { Game, Problem } from "@randomizer/engine";
 import type { TFunction } from "i18next";
-import type { CatalogueWords } from "./catalogueWords";
+import type { CatalogueWords } from "./words";
 
 export function describeProblem(
   problem: Problem,

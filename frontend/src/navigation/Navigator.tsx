@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { ErrorBoundary } from "../components/shared/ErrorBoundary";
+import { ErrorBoundary } from "../components/ui/ErrorBoundary";
 import { ExclusionsScreen } from "../screens/exclusions/ExclusionsScreen";
 import { GameSetupScreen } from "../screens/game-setup/GameSetupScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { ads } from "../services";
 import { whenOverlaysClosed } from "../services/overlays";
-import { entitlement, prefer, randomizeCount } from "./preferences";
+import { entitlement, setPreference, randomizeCount } from "./preferences";
 import { saveEdits, valueOf } from "./storage/entries";
 
 const DRAWS_PER_INTERSTITIAL = 5;
@@ -27,7 +27,7 @@ export async function countDraw(): Promise<void> {
   if (valueOf(entitlement).adFree) return;
   const count = valueOf(randomizeCount) + 1;
   const isDue = count >= DRAWS_PER_INTERSTITIAL;
-  prefer(randomizeCount, isDue ? 0 : count);
+  setPreference(randomizeCount, isDue ? 0 : count);
   if (!isDue) return;
   await saveEdits();
   await whenOverlaysClosed();

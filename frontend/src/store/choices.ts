@@ -8,8 +8,8 @@ import {
   type SetupSettings,
   withExclusions,
 } from "@randomizer/engine";
-import type { Change } from "./history/record";
-import { change, recordEntry, useRecord } from "./history/records";
+import type { Change } from "./history/gameHistory";
+import { change, recordEntry, useRecord } from "./history/historyStore";
 import { edit } from "./storage/entries";
 
 /** The host's saved choices for a game, as settings that the engine takes. */

@@ -24,7 +24,7 @@ export const entitlement = preference("entitlement", entitlementSchema, {
   lastCheckedAt: new Date(0).toISOString(),
 });
 
-export function prefer<T>(entry: Entry<T>, value: T): void {
+export function setPreference<T>(entry: Entry<T>, value: T): void {
   edit(entry, () => value);
 }
 

@@ -13,8 +13,8 @@ import {
 } from "@randomizer/engine";
 import { countDraw } from "./adStore";
 import { choicesGiving } from "./choices";
-import { currentOf, type GameRecord } from "./history/record";
-import { change, newId, recordOf, useRecord } from "./history/records";
+import { currentOf, type GameRecord } from "./history/gameHistory";
+import { change, newId, recordOf, useRecord } from "./history/historyStore";
 
 export function useResult(gameId: string): SetupResult | undefined {
   return useRecord(gameId, currentOf);

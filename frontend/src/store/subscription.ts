@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { billing } from "../services";
 import { type Entitlement, type Offer, PurchaseCancelled } from "../services/billing";
 import { withTimeout } from "../utils/withTimeout";
-import { entitlement, prefer } from "./preferences";
+import { entitlement, setPreference } from "./preferences";
 import { valueOf } from "./storage/entries";
 
 const STORE_PATIENCE_MS = 10_000;
@@ -31,7 +31,7 @@ export function forgetFailure(): void {
 
 function accept(answer: Entitlement): void {
   if (answer.adFree !== valueOf(entitlement).adFree) forgetFailure();
-  prefer(entitlement, answer);
+  setPreference(entitlement, answer);
 }
 
 export async function checkEntitlement(): Promise<void> {

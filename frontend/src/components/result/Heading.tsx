@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GUTTER, TOUCH_SIZE } from "../../theme/theme";
-import { AppText } from "../shared/AppText";
-import { Artwork } from "../shared/Artwork";
-import { IconButton } from "../shared/IconButton";
+import { AppText } from "../ui/AppText";
+import { Artwork } from "../ui/Artwork";
+import { IconButton } from "../ui/IconButton";
 import { useResultContext } from "./selection";
 
 interface Props {

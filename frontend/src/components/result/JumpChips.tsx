@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { GUTTER, themedStyles } from "../../theme/theme";
-import { AppText } from "../shared/AppText";
-import { Tappable } from "../shared/Tappable";
+import { AppText } from "../ui/AppText";
+import { Tappable } from "../ui/Tappable";
 
 interface Chip {
   rowKey: string;

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GUTTER } from "../../theme/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { TextButton } from "../shared/TextButton";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { TextButton } from "../ui/TextButton";
 import { leastEms } from "./fitting";
 
 /** About four lines on a phone. */

@@ -2,12 +2,12 @@ import type { ShownPiece } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { useCatalogueWords } from "../../i18n/words";
 import { themedStyles } from "../../theme/theme";
-import { AppText } from "../shared/AppText";
-import { Artwork } from "../shared/Artwork";
-import { Icon } from "../shared/Icon";
-import { Tappable } from "../shared/Tappable";
+import { AppText } from "../ui/AppText";
+import { Artwork } from "../ui/Artwork";
+import { Icon } from "../ui/Icon";
+import { Tappable } from "../ui/Tappable";
 import { type PieceShape, wordsOf } from "./pieceWords";
 import { markOf, useResultContext } from "./selection";
 

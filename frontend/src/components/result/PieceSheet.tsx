@@ -1,9 +1,9 @@
 import type { Game, ShownPiece } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
-import { AppText } from "../shared/AppText";
-import { Artwork } from "../shared/Artwork";
-import { Sheet } from "../shared/Sheet";
+import { useCatalogueWords } from "../../i18n/words";
+import { AppText } from "../ui/AppText";
+import { Artwork } from "../ui/Artwork";
+import { Sheet } from "../ui/Sheet";
 import { wordsOf } from "./pieceWords";
 
 interface Props {

@@ -9,11 +9,11 @@ import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { type CatalogueWords, useCatalogueWords } from "../../i18n/catalogueWords";
+import { type CatalogueWords, useCatalogueWords } from "../../i18n/words";
 import { GUTTER } from "../../theme/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { Tappable } from "../shared/Tappable";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Tappable } from "../ui/Tappable";
 
 const MAX_BOXES_NAMED = 3;
 

@@ -7,7 +7,7 @@ import {
   type ShownPiece,
 } from "@randomizer/engine";
 import sum from "lodash/sum";
-import type { CatalogueWords } from "../../i18n/catalogueWords";
+import type { CatalogueWords } from "../../i18n/words";
 import { TOUCH_SIZE } from "../../theme/theme";
 import { countAbreast, leastEms } from "./fitting";
 import { LINE_CHROME, TILE_CHROME } from "./Piece";

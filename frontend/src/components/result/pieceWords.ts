@@ -1,5 +1,5 @@
 import type { Game, ShownPiece } from "@randomizer/engine";
-import type { CatalogueWords } from "../../i18n/catalogueWords";
+import type { CatalogueWords } from "../../i18n/words";
 
 export type PieceShape = "line" | "tile" | "sheet";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { AppText } from "../../components/shared/AppText";
+import { AppText } from "../../components/ui/AppText";
 import { space, tileColors, type TileKind } from "./colors";
 import { frameAround, pathsOf } from "./geometry";
 import { ShipMark, TileNumber, TopMark } from "./marks";

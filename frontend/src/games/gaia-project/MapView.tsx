@@ -8,11 +8,11 @@ import {
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/shared/AppText";
-import { IconButton } from "../../components/shared/IconButton";
-import { Notice } from "../../components/shared/Notice";
-import { TextButton } from "../../components/shared/TextButton";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { AppText } from "../../components/ui/AppText";
+import { IconButton } from "../../components/ui/IconButton";
+import { Notice } from "../../components/ui/Notice";
+import { TextButton } from "../../components/ui/TextButton";
+import { useCatalogueWords } from "../../i18n/words";
 import { GUTTER } from "../../theme/theme";
 import type { MapViewProps } from "..";
 import { space } from "./colors";

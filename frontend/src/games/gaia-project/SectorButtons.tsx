@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, Platform, View, type ViewStyle } from "react-native";
 import { Path } from "react-native-svg";
-import { isStrayTap } from "../../components/shared/strayTaps";
-import { Tappable } from "../../components/shared/Tappable";
+import { isStrayTap } from "../../components/ui/strayTaps";
+import { Tappable } from "../../components/ui/Tappable";
 import { centerOf, type Frame, HEX_RADIUS, pathsOf } from "./geometry";
 
 /** The largest square that stays inside a sector. */

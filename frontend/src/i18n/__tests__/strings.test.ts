@@ -1,6 +1,6 @@
 import { i18n, languageAmong } from "..";
 import { builtInGame } from "../../__tests__/builtInGame";
-import { catalogueWords } from "../catalogueWords";
+import { catalogueWords } from "../words";
 import { describeProblem } from "../describeProblem";
 import en from "../en.json";
 import ko from "../ko.json";

@@ -1,10 +1,10 @@
 import type { Component, Game } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Artwork } from "../../components/shared/Artwork";
-import { Icon } from "../../components/shared/Icon";
-import { Row } from "../../components/shared/Row";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { Artwork } from "../../components/ui/Artwork";
+import { Icon } from "../../components/ui/Icon";
+import { LabeledRow } from "../../components/ui/LabeledRow";
+import { useCatalogueWords } from "../../i18n/words";
 import { setExcluded } from "../../store/choices";
 
 interface Props {
@@ -26,7 +26,7 @@ export function ExclusionRow({ game, piece, copies, alsoFor, isExcluded }: Props
     alsoFor && t("exclusions.alsoFor", { step: words.heading(game, alsoFor) }),
   ];
   return (
-    <Row
+    <LabeledRow
       testID={`exclude-${piece.id}`}
       role="checkbox"
       aria-checked={isExcluded}
@@ -39,6 +39,6 @@ export function ExclusionRow({ game, piece, copies, alsoFor, isExcluded }: Props
         name={isExcluded ? "check-box" : "check-box-outline-blank"}
         tone={isExcluded ? "primary" : "outline"}
       />
-    </Row>
+    </LabeledRow>
   );
 }

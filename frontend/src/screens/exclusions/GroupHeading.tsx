@@ -2,10 +2,10 @@ import type { Excludable, Game } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "../../components/shared/AppText";
-import { Icon } from "../../components/shared/Icon";
-import { Tappable } from "../../components/shared/Tappable";
-import { TextButton } from "../../components/shared/TextButton";
+import { AppText } from "../../components/ui/AppText";
+import { Icon } from "../../components/ui/Icon";
+import { Tappable } from "../../components/ui/Tappable";
+import { TextButton } from "../../components/ui/TextButton";
 import { setExcluded } from "../../store/choices";
 import { themedStyles } from "../../theme/theme";
 

@@ -2,12 +2,12 @@ import { expansionsInPlay, type Expansion, type Game } from "@randomizer/engine"
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { useCatalogueWords } from "../../i18n/words";
 import { themedStyles } from "../../theme/theme";
-import { Icon } from "../../components/shared/Icon";
-import { Row } from "../../components/shared/Row";
-import { SwitchRow } from "../../components/shared/SwitchRow";
-import { TextButton } from "../../components/shared/TextButton";
+import { Icon } from "../../components/ui/Icon";
+import { LabeledRow } from "../../components/ui/LabeledRow";
+import { SwitchRow } from "../../components/ui/SwitchRow";
+import { TextButton } from "../../components/ui/TextButton";
 
 const MAX_UNFOLDED = 5;
 
@@ -60,7 +60,7 @@ export function ExpansionList({
     <>
       <View style={styles.summary}>
         <View style={styles.fold}>
-          <Row
+          <LabeledRow
             label={t("setup.expansions")}
             hint={t("setup.expansionsOn", counts)}
             leading={<Icon name={isOpen ? "expand-less" : "expand-more"} tone="quiet" />}

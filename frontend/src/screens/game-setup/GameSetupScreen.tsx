@@ -3,15 +3,15 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CONTROLS_TOP, RESULT_TOP } from "../../components/result/ResultPage";
-import { FavoriteButton } from "../../components/shared/FavoriteButton";
-import type { ListHandle } from "../../components/shared/WindowedList";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { FavoriteButton } from "../../shell/FavoriteButton";
+import type { ListHandle } from "../../components/list/WindowedList";
+import { useCatalogueWords } from "../../i18n/words";
 import { describeProblem } from "../../i18n/describeProblem";
 import type { Navigation, ScreenProps } from "../../navigation/routes";
-import { Screen } from "../../navigation/Screen";
-import { WithGame } from "../../navigation/WithGame";
+import { Screen } from "../../shell/Screen";
+import { WithGame } from "../../shell/WithGame";
 import { announce, toast } from "../../store/messages";
-import { favorite, prefer, useIsFavorite } from "../../store/preferences";
+import { favorite, setPreference, useIsFavorite } from "../../store/preferences";
 import { bringBack, randomize } from "../../store/results";
 import { newSeed } from "../../utils/seeds";
 import { LastResult } from "./LastResult";
@@ -99,7 +99,7 @@ function GameSetup({ game }: { game: Game }): ReactNode {
     <FavoriteButton
       title={title}
       isFavorite={isFavorite}
-      onToggle={() => prefer(favorite(game.id), !isFavorite)}
+      onToggle={() => setPreference(favorite(game.id), !isFavorite)}
     />
   );
   const controls = (

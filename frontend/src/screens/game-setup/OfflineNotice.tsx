@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "../../components/shared/Notice";
+import { Notice } from "../../components/ui/Notice";
 import type { FreshGame } from "./useFreshGame";
 
 export function OfflineNotice({ fresh }: { fresh: FreshGame }): ReactNode {

@@ -2,11 +2,11 @@ import { type Game, optionsInPlay, type SetupSettings } from "@randomizer/engine
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "../../components/shared/AppText";
-import { Icon } from "../../components/shared/Icon";
-import { Row } from "../../components/shared/Row";
-import { Segmented } from "../../components/shared/Segmented";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { AppText } from "../../components/ui/AppText";
+import { Icon } from "../../components/ui/Icon";
+import { LabeledRow } from "../../components/ui/LabeledRow";
+import { Segmented } from "../../components/ui/Segmented";
+import { useCatalogueWords } from "../../i18n/words";
 import { setOption } from "../../store/choices";
 import { GUTTER, themedStyles } from "../../theme/theme";
 
@@ -27,7 +27,7 @@ export function OptionList({ game, settings, isOpen, onOpenChange }: Props): Rea
   const chosen = options.filter(({ isDefault }) => !isDefault);
   return (
     <>
-      <Row
+      <LabeledRow
         label={t("setup.options")}
         hint={
           isOpen
@@ -40,7 +40,7 @@ export function OptionList({ game, settings, isOpen, onOpenChange }: Props): Rea
         onPress={() => onOpenChange(!isOpen)}
       >
         <Icon name={isOpen ? "expand-less" : "expand-more"} tone="quiet" />
-      </Row>
+      </LabeledRow>
       {isOpen && (
         <View style={styles.options}>
           {options.map(({ option, value }) => (

@@ -2,12 +2,12 @@ import { type Game, playerRange, type SetupSettings } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { useCatalogueWords } from "../../i18n/words";
 import { announce } from "../../store/messages";
 import { GUTTER, themedStyles } from "../../theme/theme";
-import { AppText } from "../../components/shared/AppText";
-import { IconButton } from "../../components/shared/IconButton";
-import { Row } from "../../components/shared/Row";
+import { AppText } from "../../components/ui/AppText";
+import { IconButton } from "../../components/ui/IconButton";
+import { LabeledRow } from "../../components/ui/LabeledRow";
 
 interface Props {
   game: Game;
@@ -33,7 +33,7 @@ export function PlayerStepper({ game, settings, onChange }: Props): ReactNode {
 
   return (
     <>
-      <Row label={t("setup.players")}>
+      <LabeledRow label={t("setup.players")}>
         <View style={styles.stepper}>
           <IconButton
             outlined
@@ -53,7 +53,7 @@ export function PlayerStepper({ game, settings, onChange }: Props): ReactNode {
             onPress={() => step(count + 1)}
           />
         </View>
-      </Row>
+      </LabeledRow>
       {limit && (
         <AppText role="status" variant="detail" style={styles.limit}>
           {limit}

@@ -2,12 +2,12 @@ import { type Game, handsOf, type SetupResult } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../components/shared/Icon";
-import { Row } from "../../components/shared/Row";
-import { Sheet } from "../../components/shared/Sheet";
-import { type CatalogueWords, useCatalogueWords } from "../../i18n/catalogueWords";
-import { RECENT_DRAWS } from "../../store/history/record";
-import { useRecord } from "../../store/history/records";
+import { Icon } from "../../components/ui/Icon";
+import { LabeledRow } from "../../components/ui/LabeledRow";
+import { Sheet } from "../../components/ui/Sheet";
+import { type CatalogueWords, useCatalogueWords } from "../../i18n/words";
+import { RECENT_DRAWS } from "../../store/history/gameHistory";
+import { useRecord } from "../../store/history/historyStore";
 import { GUTTER } from "../../theme/theme";
 
 const MAX_PICKS = 5;
@@ -35,7 +35,7 @@ export function RecentDraws({ game, onPick, onClose }: Props): ReactNode {
           .slice(-RECENT_DRAWS)
           .reverse()
           .map((draw) => (
-            <Row
+            <LabeledRow
               key={draw.id}
               testID="recent-draw"
               aria-current={draw.id === currentId}
@@ -44,7 +44,7 @@ export function RecentDraws({ game, onPick, onClose }: Props): ReactNode {
               onPress={() => onPick(draw)}
             >
               {draw.id === currentId && <Icon name="check" tone="primary" />}
-            </Row>
+            </LabeledRow>
           ))}
       </View>
     </Sheet>

@@ -2,14 +2,14 @@ import { type Game, settingsInEffect } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/shared/AppText";
-import { Artwork } from "../../components/shared/Artwork";
-import { Card } from "../../components/shared/Card";
-import { Icon } from "../../components/shared/Icon";
-import { Row } from "../../components/shared/Row";
+import { AppText } from "../../components/ui/AppText";
+import { Artwork } from "../../components/ui/Artwork";
+import { Card } from "../../components/ui/Card";
+import { Icon } from "../../components/ui/Icon";
+import { LabeledRow } from "../../components/ui/LabeledRow";
 import { setBoxes, setPlayerCount, useSettings } from "../../store/choices";
-import { currentOf } from "../../store/history/record";
-import { useRecord } from "../../store/history/records";
+import { currentOf } from "../../store/history/gameHistory";
+import { useRecord } from "../../store/history/historyStore";
 import { GUTTER } from "../../theme/theme";
 import { ExpansionList } from "./ExpansionList";
 import { OptionList } from "./OptionList";
@@ -55,7 +55,7 @@ export function SetupControls(props: Props): ReactNode {
           isOpen={folds.options}
           onOpenChange={(options) => onFoldsChange({ ...folds, options })}
         />
-        <Row label={t("setup.exclusions")} onPress={onEditExclusions}>
+        <LabeledRow label={t("setup.exclusions")} onPress={onEditExclusions}>
           <AppText
             testID="exclusion-count"
             variant="number"
@@ -64,14 +64,14 @@ export function SetupControls(props: Props): ReactNode {
             {excludedCount}
           </AppText>
           <Icon name="chevron-right" tone="quiet" />
-        </Row>
-        <Row label={t("seed.use")} onPress={onUseSeed}>
+        </LabeledRow>
+        <LabeledRow label={t("seed.use")} onPress={onUseSeed}>
           <Icon name="tag" tone="quiet" />
-        </Row>
+        </LabeledRow>
         {hasDraws && (
-          <Row label={t("recent.title")} onPress={onShowRecent}>
+          <LabeledRow label={t("recent.title")} onPress={onShowRecent}>
             <Icon name="history" tone="quiet" />
-          </Row>
+          </LabeledRow>
         )}
       </Card>
       {!hasResult && (

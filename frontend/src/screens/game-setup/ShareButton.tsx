@@ -1,15 +1,15 @@
 import { encodeShare, type Game, openShare } from "@randomizer/engine";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "../../components/shared/AppText";
-import { Dialog } from "../../components/shared/Dialog";
-import { IconButton } from "../../components/shared/IconButton";
-import { Pill } from "../../components/shared/Pill";
+import { AppText } from "../../components/ui/AppText";
+import { Dialog } from "../../components/ui/Dialog";
+import { IconButton } from "../../components/ui/IconButton";
+import { Pill } from "../../components/ui/Pill";
 import { copyText } from "../../services/clipboard";
 import { linkTo } from "../../services/links";
 import { toast } from "../../store/messages";
-import { currentOf } from "../../store/history/record";
-import { recordOf, useRecord } from "../../store/history/records";
+import { currentOf } from "../../store/history/gameHistory";
+import { recordOf, useRecord } from "../../store/history/historyStore";
 
 export function ShareButton({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();

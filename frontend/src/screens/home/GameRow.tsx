@@ -2,14 +2,14 @@ import { canDraw, type Game } from "@randomizer/engine";
 import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
-import { AppText } from "../../components/shared/AppText";
-import { Artwork } from "../../components/shared/Artwork";
-import { Card } from "../../components/shared/Card";
-import { Tappable } from "../../components/shared/Tappable";
-import { FavoriteButton } from "../../components/shared/FavoriteButton";
+import { useCatalogueWords } from "../../i18n/words";
+import { AppText } from "../../components/ui/AppText";
+import { Artwork } from "../../components/ui/Artwork";
+import { Card } from "../../components/ui/Card";
+import { Tappable } from "../../components/ui/Tappable";
+import { FavoriteButton } from "../../shell/FavoriteButton";
 import { toast } from "../../store/messages";
-import { favorite, prefer } from "../../store/preferences";
+import { favorite, setPreference } from "../../store/preferences";
 
 interface Props {
   game: Game;
@@ -26,7 +26,7 @@ export function GameRow({ game, isFavorite, onOpen }: Props): ReactNode {
 
   // The row moves, often out of view, so the message says where to.
   function toggleFavorite(): void {
-    prefer(favorite(id), !isFavorite);
+    setPreference(favorite(id), !isFavorite);
     toast(t(isFavorite ? "home.unstarred" : "home.starred", { title }));
   }
 

@@ -2,16 +2,16 @@ import { findToken, isIntactToken } from "@randomizer/engine";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { GameList } from "./GameList";
-import { SearchField } from "../../components/shared/SearchField";
-import { EmptyState } from "../../components/shared/EmptyState";
-import { IconButton } from "../../components/shared/IconButton";
-import { Pill } from "../../components/shared/Pill";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { SearchField } from "../../components/ui/SearchField";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { IconButton } from "../../components/ui/IconButton";
+import { Pill } from "../../components/ui/Pill";
+import { useCatalogueWords } from "../../i18n/words";
 import type { ScreenProps } from "../../navigation/routes";
 import { useCatalogueStore } from "../../store/catalogueStore";
 import { searchGames } from "../../utils/search";
-import { NoCatalogue } from "../../navigation/NoCatalogue";
-import { Screen } from "../../navigation/Screen";
+import { NoCatalogue } from "../../shell/NoCatalogue";
+import { Screen } from "../../shell/Screen";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/shared/EmptyState";
-import { Pill } from "../../components/shared/Pill";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Pill } from "../../components/ui/Pill";
 import type { ScreenProps } from "../../navigation/routes";
-import { Screen } from "../../navigation/Screen";
+import { Screen } from "../../shell/Screen";
 
 export function NotFoundScreen({ navigation }: ScreenProps<"NotFound">): ReactNode {
   const { t } = useTranslation();

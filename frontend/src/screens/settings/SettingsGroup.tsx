@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../components/shared/AppText";
-import { Card } from "../../components/shared/Card";
+import { AppText } from "../../components/ui/AppText";
+import { Card } from "../../components/ui/Card";
 import { GUTTER } from "../../theme/theme";
 
 export function SettingsGroup({

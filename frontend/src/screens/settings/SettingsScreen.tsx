@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "../../components/shared/AppText";
-import { Notice } from "../../components/shared/Notice";
-import { Page } from "../../components/shared/Page";
-import { Pill } from "../../components/shared/Pill";
-import { Segmented } from "../../components/shared/Segmented";
-import { StoreLinks } from "../../components/shared/StoreLinks";
-import { SubscriptionStatus } from "../../components/shared/SubscriptionStatus";
+import { AppText } from "../../components/ui/AppText";
+import { Notice } from "../../components/ui/Notice";
+import { Page } from "../../components/ui/Page";
+import { Pill } from "../../components/ui/Pill";
+import { Segmented } from "../../components/ui/Segmented";
+import { StoreLinks } from "../../shell/StoreLinks";
+import { SubscriptionStatus } from "../../shell/SubscriptionStatus";
 import type { ScreenProps } from "../../navigation/routes";
-import { Screen } from "../../navigation/Screen";
-import { useBilling } from "../../navigation/useBilling";
+import { Screen } from "../../shell/Screen";
+import { useBilling } from "../../shell/useBilling";
 import {
   entitlement,
   language,
   LANGUAGE_CHOICES,
-  prefer,
+  setPreference,
   theme,
   THEME_CHOICES,
 } from "../../store/preferences";
@@ -38,7 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             options={LANGUAGE_CHOICES}
             labelOf={(option) => t(`settings.${option}`)}
             selected={chosenLanguage}
-            onSelect={(option) => prefer(language, option)}
+            onSelect={(option) => setPreference(language, option)}
           />
         </SettingsGroup>
         <SettingsGroup title={t("settings.theme")}>
@@ -47,7 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             options={THEME_CHOICES}
             labelOf={(option) => t(`settings.${option}`)}
             selected={chosenTheme}
-            onSelect={(option) => prefer(theme, option)}
+            onSelect={(option) => setPreference(theme, option)}
           />
         </SettingsGroup>
         <SettingsGroup title={t("billing.subscription")}>

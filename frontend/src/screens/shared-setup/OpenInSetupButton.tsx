@@ -9,12 +9,12 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewStyle } from "react-native";
-import { ConfirmDialog } from "../../components/shared/ConfirmDialog";
-import { Pill } from "../../components/shared/Pill";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
+import { Pill } from "../../components/ui/Pill";
+import { useCatalogueWords } from "../../i18n/words";
 import type { Navigation } from "../../navigation/routes";
-import { currentOf } from "../../store/history/record";
-import { recordOf } from "../../store/history/records";
+import { currentOf } from "../../store/history/gameHistory";
+import { recordOf } from "../../store/history/historyStore";
 import { adoptLink } from "../../store/results";
 
 interface Props {

@@ -2,12 +2,12 @@ import { type Game, type OpenedShare, openShare } from "@randomizer/engine";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/shared/EmptyState";
-import { Pill } from "../../components/shared/Pill";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Pill } from "../../components/ui/Pill";
+import { useCatalogueWords } from "../../i18n/words";
 import type { Navigation, ScreenProps } from "../../navigation/routes";
 import { fetchOrJoin, refetchCatalogue, useCatalogueStore } from "../../store/catalogueStore";
-import { Screen } from "../../navigation/Screen";
+import { Screen } from "../../shell/Screen";
 import { OpenInSetupButton } from "./OpenInSetupButton";
 import { SharedResult } from "./SharedResult";
 

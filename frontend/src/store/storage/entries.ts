@@ -102,7 +102,7 @@ async function readAll(): Promise<void> {
   await inTurn(() => {
     for (const key of new Set([...before.keys(), ...found.keys()])) {
       const wasSavedMeanwhile = texts.get(key) !== before.get(key);
-      if (!wasSavedMeanwhile && !unreadable.has(key)) learn(key, found.get(key));
+      if (!wasSavedMeanwhile && !unreadable.has(key)) takeStoredText(key, found.get(key));
     }
     useStorage.setState({ isUnreadable: unreadable.size > 0 });
   });
@@ -110,7 +110,8 @@ async function readAll(): Promise<void> {
 
 async function save(entry: Entry<unknown>): Promise<void> {
   const { key, earlierKeys = [] } = entry;
-  for (const one of [...earlierKeys, key]) learn(one, await AsyncStorage.getItem(PREFIX + one));
+  for (const one of [...earlierKeys, key])
+    takeStoredText(one, await AsyncStorage.getItem(PREFIX + one));
   const savedCount = unsaved.get(key)?.edits.length;
   const text = JSON.stringify(valueOf(entry));
   await AsyncStorage.setItem(PREFIX + key, text);
@@ -126,7 +127,7 @@ async function save(entry: Entry<unknown>): Promise<void> {
 }
 
 /** Takes in what storage holds for a key. */
-function learn(key: string, text: string | null | undefined): void {
+function takeStoredText(key: string, text: string | null | undefined): void {
   if ((text ?? undefined) === texts.get(key)) return;
   if (typeof text === "string") texts.set(key, text);
   else texts.delete(key);

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ConfirmDialog } from "../../../components/shared/ConfirmDialog";
-import { Pill } from "../../../components/shared/Pill";
-import { SwitchRow } from "../../../components/shared/SwitchRow";
-import { useCatalogueWords } from "../../../i18n/catalogueWords";
+import { ConfirmDialog } from "../../../components/ui/ConfirmDialog";
+import { Pill } from "../../../components/ui/Pill";
+import { SwitchRow } from "../../../components/ui/SwitchRow";
+import { useCatalogueWords } from "../../../i18n/words";
 import { aMonthFromNow } from "../../../services/local/localBilling";
 import {
   type PretendRecord,

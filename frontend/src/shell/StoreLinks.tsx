@@ -2,8 +2,8 @@ import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { storeLinks } from "../../api/addresses";
-import { TextButton } from "./TextButton";
+import { storeLinks } from "../api/addresses";
+import { TextButton } from "../components/ui/TextButton";
 
 /** The links that the app stores require beside a subscription, as far as the build sets them. */
 export function StoreLinks(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "./IconButton";
+import { IconButton } from "../components/ui/IconButton";
 
 interface Props {
   title: string;

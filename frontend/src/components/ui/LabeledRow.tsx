@@ -14,7 +14,14 @@ interface Props extends Omit<TappableProps, "children" | "onPress"> {
 }
 
 /** A labelled line in a card or list. With `onPress`, the whole line is the control. */
-export function Row({ label, hint, leading, children, onPress, ...props }: Props): ReactNode {
+export function LabeledRow({
+  label,
+  hint,
+  leading,
+  children,
+  onPress,
+  ...props
+}: Props): ReactNode {
   const styles = useStyles();
   const content = (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Entitlement } from "../../services/billing";
-import { AppText } from "./AppText";
+import type { Entitlement } from "../services/billing";
+import { AppText } from "../components/ui/AppText";
 
 export function SubscriptionStatus({ adFree, expiresAt }: Entitlement): ReactNode {
   const { t, i18n } = useTranslation();

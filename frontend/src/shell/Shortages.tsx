@@ -1,9 +1,9 @@
 import type { Game, Shortage } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useCatalogueWords } from "../../i18n/catalogueWords";
-import { describeProblem } from "../../i18n/describeProblem";
-import { Notice } from "./Notice";
+import { useCatalogueWords } from "../i18n/words";
+import { describeProblem } from "../i18n/describeProblem";
+import { Notice } from "../components/ui/Notice";
 
 interface Props {
   game: Game;

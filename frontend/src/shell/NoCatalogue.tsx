@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../components/shared/EmptyState";
-import { Pill } from "../components/shared/Pill";
+import { EmptyState } from "../components/ui/EmptyState";
+import { Pill } from "../components/ui/Pill";
 import { fetchOrJoin, useCatalogueStore } from "../store/catalogueStore";
 
 export function NoCatalogue(): ReactNode {

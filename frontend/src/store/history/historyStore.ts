@@ -9,7 +9,7 @@ import {
   withChange,
   withoutChange,
   withoutHistory,
-} from "./record";
+} from "./gameHistory";
 
 const PREFIX = "2/game/";
 

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Platform, View } from "react-native";
-import { Header } from "../components/shared/Header";
+import { Header } from "../components/ui/Header";
 import { themedStyles } from "../theme/theme";
-import type { Navigation } from "./routes";
+import type { Navigation } from "../navigation/routes";
 import { StatusNotices } from "./StatusNotices";
 
 interface Props {

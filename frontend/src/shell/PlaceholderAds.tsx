@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { GUTTER, themedStyles } from "../../theme/theme";
-import { AppText } from "./AppText";
-import { EmptyState } from "./EmptyState";
-import { Overlay } from "./Overlay";
-import { Pill } from "./Pill";
+import { GUTTER, themedStyles } from "../theme/theme";
+import { AppText } from "../components/ui/AppText";
+import { EmptyState } from "../components/ui/EmptyState";
+import { Overlay } from "../components/ui/Overlay";
+import { Pill } from "../components/ui/Pill";
 
 export function PlaceholderBanner(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "../components/shared/AppText";
-import { Notice } from "../components/shared/Notice";
-import { TextButton } from "../components/shared/TextButton";
-import { useAnnouncement } from "../components/shared/useAnnouncement";
+import { AppText } from "../components/ui/AppText";
+import { Notice } from "../components/ui/Notice";
+import { TextButton } from "../components/ui/TextButton";
+import { useAnnouncement } from "../components/ui/useAnnouncement";
 import { refetchCatalogue, useCatalogueStore } from "../store/catalogueStore";
 import { loadEntries, saveEdits, useStorage } from "../store/storage/entries";
 import { GUTTER, themedStyles } from "../theme/theme";

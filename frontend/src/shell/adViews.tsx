@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { PlaceholderBanner, PlaceholderInterstitial } from "../components/shared/PlaceholderAds";
+import { PlaceholderBanner, PlaceholderInterstitial } from "./PlaceholderAds";
 import { closeLocalInterstitial, useLocalInterstitial } from "../services/local/localAds";
 
 // A store release puts its ad adapter's views here.

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "../components/shared/IconButton";
-import type { Change } from "../store/history/record";
-import { undo, useRecord } from "../store/history/records";
+import { IconButton } from "../components/ui/IconButton";
+import type { Change } from "../store/history/gameHistory";
+import { undo, useRecord } from "../store/history/historyStore";
 import { toast } from "../store/messages";
 
 /** With `only`, it takes back no change of another kind, which that screen could not show. */

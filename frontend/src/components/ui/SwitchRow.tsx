@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { Icon } from "./Icon";
-import { Row } from "./Row";
+import { LabeledRow } from "./LabeledRow";
 
 interface Props {
   label: string;
@@ -16,13 +16,13 @@ interface Props {
 export function SwitchRow({ isOn, isIdle, onToggle, ...words }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Row {...words} role="switch" aria-checked={isOn} onPress={onToggle}>
+    <LabeledRow {...words} role="switch" aria-checked={isOn} onPress={onToggle}>
       <View style={[styles.track, isOn && styles.trackOn, isIdle && styles.idle]}>
         <View style={[styles.thumb, isOn && styles.thumbOn]}>
           {isOn && <Icon name="check" tone="primary" size={16} />}
         </View>
       </View>
-    </Row>
+    </LabeledRow>
   );
 }
 
