@@ -27,7 +27,6 @@ import {
   holds,
   idsIn,
   idsOf,
-  range,
   seeds,
   settingsOf,
 } from "./support/games";

@@ -1,5 +1,5 @@
 import { idsOf, unique, without } from "../lists";
-import type { Game } from "../model/game";
+import type { Component, Game } from "../model/game";
 import { handsOf, type Setup } from "../model/setup";
 import type { Choices } from "./choices";
 import { excludableComponents } from "./plan";
@@ -21,6 +21,12 @@ export function mainPicksOf(game: Game, setup: Setup): string[] {
     ({ length }) => length > 0
   );
   return picks?.flatMap(({ componentIds }) => componentIds) ?? [];
+}
+
+/** All that could be a main pick. A result's first screenful shows some of these. */
+export function likelyPicksOf({ mainType, recipe, components }: Game): Component[] {
+  const type = mainType ?? recipe?.steps.find(({ to }) => to === "seats")?.type;
+  return components.filter((component) => component.type === type);
 }
 
 /** The main picks that a later draw could do without. */
