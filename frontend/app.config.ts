@@ -26,7 +26,10 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { reactCompiler: true },
   plugins: [
-    ["expo-localization", { supportedLocales: ["en", "ko"] }],
+    // Neither language is right-to-left, and mirroring would part the map from its buttons.
+    ["expo-localization", { supportedLocales: ["en", "ko"], supportsRTL: false }],
+    // With contrast enforced, Android ignores the style that the app sets for its theme.
+    ["expo-navigation-bar", { enforceContrast: false }],
     [
       "expo-splash-screen",
       { image: "./assets/adaptive-icon.png", imageWidth: 200, backgroundColor: NIGHT },

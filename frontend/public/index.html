@@ -37,6 +37,32 @@
         content-visibility: hidden;
       }
 
+      /* Whatever holds the list stops scrolling and grows, so that all of it is on the page. */
+      @media print {
+        html,
+        body,
+        :has([data-testid="list"]),
+        [data-testid="list"] {
+          display: block !important;
+          position: static !important;
+          height: auto !important;
+          overflow: visible !important;
+          transform: none !important;
+          background: #fff !important;
+          color-scheme: light !important;
+          print-color-adjust: exact;
+        }
+        [data-testid="list"] > * {
+          display: block !important;
+        }
+        [data-testid="list"] > * > * {
+          break-inside: avoid;
+        }
+        :is([data-screen-only], [data-covered], #frame) {
+          display: none !important;
+        }
+      }
+
       #frame {
         position: fixed;
         inset: 0;
@@ -109,15 +135,5 @@
         </div>
       </div>
     </div>
-    <script>
-      // React's first render is empty, so the frame stays until the app has words to show.
-      new MutationObserver((_, observer) => {
-        if (!document.getElementById("root").textContent) return;
-        document.getElementById("frame").remove();
-        // While this link holds a stalled catalogue request, the app can neither abort nor retry it.
-        document.querySelector('link[as="fetch"]')?.remove();
-        observer.disconnect();
-      }).observe(document.getElementById("root"), { childList: true, subtree: true });
-    </script>
   </body>
 </html>

@@ -1,13 +1,15 @@
 import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { useColorScheme, useWindowDimensions } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { i18n, languageAmong } from "./i18n";
-import { LanguageContext } from "./i18n/words";
-import { AppFrame } from "./shell/AppFrame";
+import { languageAmong } from "./i18n";
+import { WordsContext, wordsIn } from "./i18n/words";
 import { Navigator } from "./navigation/Navigator";
 import { applyAppearance } from "./services/appearance";
+import { useIsPrinting } from "./services/printing";
+import { AppFrame } from "./shell/AppFrame";
 import { launch, watchDevice } from "./store/launch";
 import * as preferences from "./store/preferences";
 import { useEntry } from "./store/storage/entries";
@@ -18,18 +20,18 @@ export function App(): ReactNode {
   const isReady = useLaunch();
   const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
   const deviceLanguage = languageAmong(useLocales().map(({ languageCode }) => languageCode));
-  const [chosenScheme, chosenLanguage] = [
-    useEntry(preferences.theme),
-    useEntry(preferences.language),
-  ];
+  const chosenScheme = useEntry(preferences.theme);
+  const chosenLanguage = useEntry(preferences.language);
   const scheme = chosenScheme === "system" ? deviceScheme : chosenScheme;
   const language = chosenLanguage === "system" ? deviceLanguage : chosenLanguage;
   const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
-  const theme = createTheme(scheme, language, isTablet);
+  const isPrinting = useIsPrinting();
+  const theme = createTheme(isPrinting ? "print" : scheme, language, isTablet);
+  const { t } = useTranslation(undefined, { lng: language });
+  const words = wordsIn(language, t);
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-    applyAppearance(scheme, chosenScheme !== "system", language);
+    applyAppearance({ scheme, isForced: chosenScheme !== "system", language });
   }, [scheme, chosenScheme, language]);
 
   return (
@@ -37,11 +39,11 @@ export function App(): ReactNode {
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       {isReady && (
         <ThemeContext value={theme}>
-          <LanguageContext value={language}>
+          <WordsContext value={words}>
             <AppFrame>
               <Navigator />
             </AppFrame>
-          </LanguageContext>
+          </WordsContext>
         </ThemeContext>
       )}
     </SafeAreaProvider>

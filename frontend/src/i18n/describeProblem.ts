@@ -1,13 +1,8 @@
 import type { Game, Problem } from "@randomizer/engine";
-import type { TFunction } from "i18next";
-import type { CatalogueWords } from "./words";
+import type { Words } from "./words";
 
-export function describeProblem(
-  problem: Problem,
-  game: Game,
-  words: CatalogueWords,
-  t: TFunction
-): string {
+export function describeProblem(problem: Problem, game: Game, words: Words): string {
+  const { t } = words;
   if (!("type" in problem)) return t(`problem.${problem.kind}`, { ...problem });
 
   const values = { ...problem, type: words.term(game, problem.type) };
@@ -17,8 +12,12 @@ export function describeProblem(
     case "notEnoughGroups":
       return t("problem.notEnoughGroups", { ...values, group: words.term(game, problem.group) });
     case "noLegalDeal":
-      return t(`problem.rule.${problem.rule}`, values);
+      return t(`problem.rule.${problem.rule}`, t("problem.rule.other", values), values);
     default:
       return t(`problem.${problem.kind}`, values);
   }
+}
+
+export function describeProblems(problems: readonly Problem[], game: Game, words: Words): string {
+  return problems.map((problem) => describeProblem(problem, game, words)).join(". ");
 }

@@ -1,15 +1,27 @@
-import type { Component, Game, Label, Note } from "@randomizer/engine";
+import {
+  type Component,
+  componentsById,
+  type Game,
+  type Label,
+  type Listing,
+  type Note,
+  pileTitleOf,
+} from "@randomizer/engine";
+import type { TFunction } from "i18next";
+import memoize from "lodash/memoize";
 import { createContext, useContext } from "react";
-import type { Language } from "./index";
+import { i18n, type Language } from "./index";
 
-/** Reads the catalogue's texts in one language. Missing Korean falls back to English. */
-export interface CatalogueWords {
+/** The app's strings and the catalogue's texts in one language. Missing Korean falls back to English. */
+export interface Words {
   language: Language;
-  title(game: Game): string;
+  t: TFunction;
+  title(game: Listing): string;
   name(label: Label): string;
-  /** The English name, where it is printed on the piece and `name` gives another. */
+  nameOfId(game: Game, componentId: string): string;
+  /** The English name, where it is printed on the component and `name` gives another. */
   printedName(game: Game, component: Component): string;
-  detail(component: Component): string;
+  detail(item: Pick<Component, "detail" | "detailKo">): string;
   note(note: Note): string;
   /** The plural name of a component type or group. */
   term(game: Game, key: string): string;
@@ -17,32 +29,43 @@ export interface CatalogueWords {
   heading(game: Game, key: string): string;
 }
 
-function wordsIn(language: Language): CatalogueWords {
+/** English puts a unit after its number, and Korean before. A longer word might not fit a cell. */
+const NUMBER_AND_UNIT =
+  /(\d) (?=[A-Za-z.]{1,9}(?![A-Za-z]))|((?:^| )[가-힣]{1,3}) (?=\d+(?:[,.]|$))/g;
+
+const keepUnits = memoize((text: string) => text.replace(NUMBER_AND_UNIT, "$1$2\u00a0"));
+
+export function wordsIn(
+  language: Language,
+  translate: TFunction = i18n.getFixedT(language)
+): Words {
   const pick = (english: string, korean: string): string =>
     (language === "ko" && korean) || english;
+  const name = (label: Label): string => keepUnits(pick(label.name, label.nameKo));
+  // Most strings have no values, and a look-up costs more than the text that shows it.
+  const plain = memoize(translate as (key: string) => string);
+  const t = ((key: never, values?: never) =>
+    values ? translate(key, values) : plain(key)) as unknown as TFunction;
   return {
     language,
+    t,
     title: ({ title, titleKo }) => pick(title, titleKo),
-    name: ({ name, nameKo }) => pick(name, nameKo),
-    printedName: ({ terms }, { type, name, nameKo }) =>
-      terms[type]?.unnamed || pick(name, nameKo) === name ? "" : name,
-    detail: ({ detail, detailKo }) => pick(detail, detailKo),
+    name,
+    nameOfId(game, id) {
+      const component = componentsById(game).get(id);
+      return component ? name(component) : t("result.removed");
+    },
+    printedName: ({ terms }, { type, name: english, nameKo }) =>
+      terms[type]?.unnamed || pick(english, nameKo) === english ? "" : english,
+    detail: ({ detail, detailKo }) => keepUnits(pick(detail, detailKo)),
     note: ({ text, textKo }) => pick(text, textKo),
     term: ({ terms }, key) => pick(terms[key]?.name ?? key, terms[key]?.nameKo ?? ""),
-    heading: ({ headings }, key) => {
-      const heading = headings.find((one) => one.key === key);
-      return heading ? pick(heading.name, heading.nameKo) : key;
-    },
+    heading: (game, key) => name(pileTitleOf(game, key)),
   };
 }
 
-export const catalogueWords: Record<Language, CatalogueWords> = {
-  en: wordsIn("en"),
-  ko: wordsIn("ko"),
-};
+export const WordsContext = createContext(wordsIn("en"));
 
-export const LanguageContext = createContext<Language>("en");
-
-export function useCatalogueWords(): CatalogueWords {
-  return catalogueWords[useContext(LanguageContext)];
+export function useWords(): Words {
+  return useContext(WordsContext);
 }

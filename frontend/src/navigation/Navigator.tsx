@@ -5,8 +5,8 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
+import { useWords } from "../i18n/words";
 import { ErrorBoundary } from "../components/ui/ErrorBoundary";
 import { ExclusionsScreen } from "../screens/exclusions/ExclusionsScreen";
 import { GameSetupScreen } from "../screens/game-setup/GameSetupScreen";
@@ -15,6 +15,9 @@ import { NotFoundScreen } from "../screens/not-found/NotFoundScreen";
 import { PaywallScreen } from "../screens/paywall/PaywallScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { SharedSetupScreen } from "../screens/shared-setup/SharedSetupScreen";
+import { SharedWalkScreen, WalkScreen } from "../screens/walk/WalkScreen";
+import { hideSplash } from "../services/appearance";
+import { OverlayHost } from "../shell/OverlayHost";
 import { useTheme } from "../theme/theme";
 import { linking } from "./linking";
 import type { Routes } from "./routes";
@@ -25,7 +28,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 export function Navigator(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
   const navigation = useNavigationContainerRef<Routes>();
   const goHome = (): void => navigation.reset({ routes: [{ name: "Home" }] });
@@ -34,19 +37,24 @@ export function Navigator(): ReactNode {
     <NavigationContainer
       ref={navigation}
       linking={linking}
+      onReady={hideSplash}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ formatter: () => t("app.name") }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, presentation: PRESENTATION }}
         screenLayout={({ children }) => (
-          <ErrorBoundary onRecover={goHome}>{children}</ErrorBoundary>
+          <ErrorBoundary onRecover={goHome}>
+            <OverlayHost>{children}</OverlayHost>
+          </ErrorBoundary>
         )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="GameSetup" component={GameSetupScreen} />
         <Stack.Screen name="Exclusions" component={ExclusionsScreen} />
         <Stack.Screen name="SharedSetup" component={SharedSetupScreen} />
+        <Stack.Screen name="Walk" component={WalkScreen} />
+        <Stack.Screen name="SharedWalk" component={SharedWalkScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />

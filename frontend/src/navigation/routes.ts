@@ -1,12 +1,21 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+/** What a share link carries. */
+export interface Link {
+  token: string;
+  names: string[];
+}
+
 // React Navigation needs an index signature, which only a type alias has implicitly.
 export type Routes = {
   Home: undefined;
   GameSetup: { gameId: string };
-  /** `group` is the type whose pieces it opens at. */
+  /** `group` is the type whose components it opens at. */
   Exclusions: { gameId: string; group?: string };
-  SharedSetup: { token: string };
+  /** Lays out the game's current result. */
+  Walk: { gameId: string };
+  SharedSetup: Link;
+  SharedWalk: Link;
   Settings: undefined;
   Paywall: undefined;
   NotFound: undefined;

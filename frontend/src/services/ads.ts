@@ -1,4 +1,4 @@
-/** The views that go with an adapter are chosen in `navigation/adViews.tsx`. */
+/** The views that go with an adapter are chosen in `shell/adViews.tsx`. */
 export interface AdService {
   /** Resolves when a banner is ready for its slot, and rejects if none loads. */
   showBanner(): Promise<void>;

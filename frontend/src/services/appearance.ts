@@ -1,16 +1,28 @@
+import { NavigationBar } from "expo-navigation-bar";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance, Platform } from "react-native";
 import type { Language } from "../i18n";
 import { palettes, type Scheme } from "../theme/palettes";
 
-/** Matches what lies outside React to the app. `isForced` where the scheme is not the device's. */
-export function applyAppearance(scheme: Scheme, isForced: boolean, language: Language): void {
+export interface AppAppearance {
+  scheme: Scheme;
+  /** The scheme is the user's choice, and not the device's. */
+  isForced: boolean;
+  language: Language;
+}
+
+// Otherwise the splash goes at the first view, which is empty until the saved state has loaded.
+void preventAutoHideAsync();
+
+export function hideSplash(): void {
+  hide();
+}
+
+/** Matches what lies outside React to the app. */
+export function applyAppearance({ scheme, isForced }: AppAppearance): void {
   void setBackgroundColorAsync(palettes[scheme].page);
-  if (Platform.OS === "web") {
-    document.documentElement.lang = language;
-    document.documentElement.style.colorScheme = scheme;
-  } else {
-    // The status bar, keyboard and navigation bar all follow this.
-    Appearance.setColorScheme(isForced ? scheme : "auto");
-  }
+  // The keyboard follows this. Android's navigation bar reads it only at launch.
+  Appearance.setColorScheme(isForced ? scheme : "auto");
+  if (Platform.OS === "android") NavigationBar.setStyle(scheme === "dark" ? "light" : "dark");
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../i18n/words";
 import { IconButton } from "../components/ui/IconButton";
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function FavoriteButton({ title, isFavorite, onToggle }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <IconButton
       controlId={`favorite ${title}`}

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../i18n/words";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Pill } from "../components/ui/Pill";
-import { fetchOrJoin, useCatalogueStore } from "../store/catalogueStore";
+import { refetchCatalogue, useCatalogueStore } from "../store/catalogueStore";
 
 export function NoCatalogue(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isFetching = useCatalogueStore((state) => state.isFetching);
   if (isFetching) return <EmptyState title={t("app.loading")} />;
   return (
     <EmptyState icon="wifi-off" title={t("home.connect")}>
-      <Pill main label={t("app.retry")} onPress={fetchOrJoin} />
+      <Pill main label={t("app.retry")} onPress={refetchCatalogue} />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWords } from "../i18n/words";
 import { GUTTER, themedStyles } from "../theme/theme";
 import { AppText } from "../components/ui/AppText";
 import { EmptyState } from "../components/ui/EmptyState";
@@ -9,7 +9,7 @@ import { Overlay } from "../components/ui/Overlay";
 import { Pill } from "../components/ui/Pill";
 
 export function PlaceholderBanner(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   return (
     <View style={styles.banner}>
@@ -21,7 +21,7 @@ export function PlaceholderBanner(): ReactNode {
 }
 
 export function PlaceholderInterstitial({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   return (

@@ -2,21 +2,25 @@ import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native"
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Platform, View } from "react-native";
 import { Header } from "../components/ui/Header";
-import { themedStyles } from "../theme/theme";
 import type { Navigation } from "../navigation/routes";
-import { StatusNotices } from "./StatusNotices";
+import { themedStyles } from "../theme/theme";
+import { Footer } from "./Footer";
 
 interface Props {
   title: string;
+  subtitle?: string;
+  /** Stands at the end of the header. */
   action?: ReactNode;
+  /** It has a `Footer` among its children. Otherwise it gets one with only the app's notices. */
+  hasFooter?: boolean;
   children: ReactNode;
 }
 
 /** On the web a screen stays laid out under the next, so it must be out of sight and reach. */
 const COVERED: object = Platform.OS === "web" ? { inert: true, dataSet: { covered: true } } : {};
 
-/** The frame of every screen: its header, and any word on the network or storage. */
-export function Screen({ title, action, children }: Props): ReactNode {
+/** The frame of every screen. */
+export function Screen({ title, subtitle, action, hasFooter, children }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();
   const isHome = useRoute().name === "Home";
@@ -24,14 +28,14 @@ export function Screen({ title, action, children }: Props): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} {...(!isFocused && COVERED)}>
       <Header
-        role="banner"
         title={title}
+        subtitle={subtitle}
         action={action}
         onBack={isHome ? undefined : navigation.goBack}
       />
       <View role="main" style={styles.main}>
-        <StatusNotices />
         {children}
+        {!hasFooter && <Footer />}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,13 +1,13 @@
 import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWords } from "../i18n/words";
 import { storeLinks } from "../api/addresses";
 import { TextButton } from "../components/ui/TextButton";
 
 /** The links that the app stores require beside a subscription, as far as the build sets them. */
 export function StoreLinks(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const links = storeLinks();
   if (links.length === 0) return null;
   return (

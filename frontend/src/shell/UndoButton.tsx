@@ -1,15 +1,21 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../i18n/words";
 import { IconButton } from "../components/ui/IconButton";
-import type { Change } from "../store/history/gameHistory";
-import { undo, useRecord } from "../store/history/historyStore";
+import type { UndoStep } from "../store/history/gameHistory";
+import { undo, useHistory } from "../store/history/historyStore";
 import { toast } from "../store/messages";
 
 /** With `only`, it takes back no change of another kind, which that screen could not show. */
-export function UndoButton({ gameId, only }: { gameId: string; only?: Change["kind"] }): ReactNode {
-  const { t } = useTranslation();
-  const canUndo = useRecord(gameId, ({ changes }) => {
-    const kind = changes.at(-1)?.kind;
+export function UndoButton({
+  gameId,
+  only,
+}: {
+  gameId: string;
+  only?: UndoStep["kind"];
+}): ReactNode {
+  const { t } = useWords();
+  const canUndo = useHistory(gameId, ({ undoSteps }) => {
+    const kind = undoSteps.at(-1)?.kind;
     return kind !== undefined && kind === (only ?? kind);
   });
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { PlaceholderBanner, PlaceholderInterstitial } from "./PlaceholderAds";
 import { closeLocalInterstitial, useLocalInterstitial } from "../services/local/localAds";
+import { PlaceholderBanner, PlaceholderInterstitial } from "./PlaceholderAds";
 
 // A store release puts its ad adapter's views here.
 
 export const AdBanner = PlaceholderBanner;
 
-/** Mounted once, for a service that draws its full-screen ads in React. */
-export function AdOverlay(): ReactNode {
+/** What covers the app now, for a service that draws its full-screen ads in React. */
+export function useAdOverlay(): ReactNode {
   const isShowing = useLocalInterstitial((state) => state.isShowing);
   return isShowing && <PlaceholderInterstitial onClose={closeLocalInterstitial} />;
 }

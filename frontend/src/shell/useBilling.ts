@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../i18n/words";
 import { toast } from "../store/messages";
 import { forgetFailure, restorePurchases, subscribe, useBillingStore } from "../store/subscription";
 
@@ -13,7 +13,7 @@ interface Billing {
 const forgetOnLeaving = (): (() => void) => forgetFailure;
 
 export function useBilling(): Billing {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const failure = useBillingStore((state) => state.failure);
   useFocusEffect(forgetOnLeaving);
   return {

@@ -1,6 +1,5 @@
 import { create } from "zustand";
 import { ads } from "../services";
-import { whenOverlaysClosed } from "../services/overlays";
 import { entitlement, setPreference, randomizeCount } from "./preferences";
 import { saveEdits, valueOf } from "./storage/entries";
 
@@ -30,7 +29,6 @@ export async function countDraw(): Promise<void> {
   setPreference(randomizeCount, isDue ? 0 : count);
   if (!isDue) return;
   await saveEdits();
-  await whenOverlaysClosed();
   await succeeds(ads.showInterstitial());
   await loadAds();
 }

@@ -1,74 +1,72 @@
 import {
   type Choices,
-  choicesFor,
-  excludableComponents,
   type Game,
-  optionsInPlay,
   settingsFor,
+  type Setup,
   type SetupSettings,
   withExclusions,
+  withExpansions,
+  withKnownExpansions,
+  withOption,
+  withoutPlayed,
+  withPlayed,
+  withPlayerCount,
+  withSettings,
 } from "@randomizer/engine";
-import type { Change } from "./history/gameHistory";
-import { change, recordEntry, useRecord } from "./history/historyStore";
+import type { UndoStep } from "./history/gameHistory";
+import { change, historyEntry, useHistory } from "./history/historyStore";
 import { edit } from "./storage/entries";
+
+export function useChoices(game: Game): Choices {
+  return useHistory(game.id, ({ choices }) => choices);
+}
 
 /** The host's saved choices for a game, as settings that the engine takes. */
 export function useSettings(game: Game): SetupSettings {
-  const choices = useRecord(game.id, (record) => record.choices);
-  return settingsFor(game, choices);
+  return settingsFor(game, useChoices(game));
 }
 
-function choose(game: Game, kind: Change["kind"], pick: (now: Choices) => Partial<Choices>): void {
-  change(game.id, kind, ({ choices }) => ({ choices: { ...choices, ...pick(choices) } }));
+function changeChoices(
+  game: Game,
+  kind: UndoStep["kind"],
+  update: (now: Choices) => Choices
+): void {
+  change(game.id, kind, ({ choices }) => ({ choices: update(choices) }));
 }
 
-export function setPlayerCount(game: Game, playerCount: number): void {
-  choose(game, "players", () => ({ playerCount }));
+export function setPlayerCount(game: Game, count: number): void {
+  changeChoices(game, "players", (now) => withPlayerCount(game, now, count));
 }
 
 export function setOption(game: Game, id: string, value: string): void {
-  choose(game, "options", ({ options }) => ({ options: { ...options, [id]: value } }));
+  changeChoices(game, "options", (now) => withOption(game, now, id, value));
 }
 
-export function setBoxes(game: Game, ids: readonly string[], areOn: boolean): void {
-  choose(game, "boxes", (choices) => {
-    const settings = settingsFor(game, choices);
-    const others = settings.enabledExpansionIds.filter((id) => !ids.includes(id));
-    const enabledExpansionIds = areOn ? [...others, ...ids] : others;
-    const { disabledExpansionIds, knownExpansionIds } = choicesFor(game, {
-      ...settings,
-      enabledExpansionIds,
-    });
-    const boxes = { disabledExpansionIds, knownExpansionIds };
-    // The count stays where the smaller set of boxes has clamped it.
-    return { ...boxes, playerCount: settingsFor(game, { ...choices, ...boxes }).playerCount };
-  });
+export function setExpansions(game: Game, ids: readonly string[], areOn: boolean): void {
+  changeChoices(game, "expansions", (now) => withExpansions(game, now, ids, areOn));
 }
 
 export function setExcluded(game: Game, ids: readonly string[], areExcluded: boolean): void {
-  choose(game, "exclusions", ({ excludedComponentIds }) => ({
-    excludedComponentIds: withExclusions(game, excludedComponentIds, ids, areExcluded),
-  }));
+  changeChoices(game, "exclusions", (now) => withExclusions(game, now, ids, areExcluded));
 }
 
-/** Choices that give `settings`, and keep the host's exclusions and options that have no effect there. */
-export function choicesGiving(game: Game, settings: SetupSettings, own: Choices): Choices {
-  const listed = excludableComponents(game, settings).map(({ id }) => id);
-  const unlisted = withExclusions(game, own.excludedComponentIds, listed, false);
-  const shown = optionsInPlay(game, settings).map(({ option, value }) => [option.id, value.id]);
-  return {
-    ...choicesFor(game, settings),
-    excludedComponentIds: withExclusions(game, unlisted, settings.excludedComponentIds, true),
-    options: { ...own.options, ...Object.fromEntries(shown) },
-  };
+export function markPlayed(game: Game, setup: Setup): void {
+  changeChoices(game, "played", (now) => withPlayed(game, now, setup));
 }
 
-/** Format 1 did not say which boxes a host had seen. They were those of the cached catalogue. */
-export function noteKnownBoxes(game: Game): void {
-  edit(recordEntry(game.id), (record) => {
-    const { choices } = record;
-    if (choices.knownExpansionIds || choices.disabledExpansionIds.length === 0) return record;
-    const knownExpansionIds = game.expansions.map(({ id }) => id);
-    return { ...record, choices: { ...choices, knownExpansionIds } };
+export function clearPlayed(game: Game, ids: readonly string[]): void {
+  changeChoices(game, "played", (now) => withoutPlayed(now, ids));
+}
+
+/** Only after the host has agreed to a question that lists the differences. */
+export function takeSettings(game: Game, settings: SetupSettings): void {
+  changeChoices(game, "settings", (now) => withSettings(game, now, settings));
+}
+
+/** For choices of storage format 1, which were made among the cached catalogue's expansions. */
+export function noteKnownExpansions(game: Game): void {
+  edit(historyEntry(game.id), (history) => {
+    const choices = withKnownExpansions(game, history.choices);
+    return choices === history.choices ? history : { ...history, choices };
   });
 }

@@ -4,11 +4,12 @@ import { watchOtherTabs } from "../services/otherTabs";
 import { loadAds } from "./adStore";
 import {
   fetchOrJoin,
+  gameIn,
   loadCachedCatalogue,
   refetchCatalogue,
   useCatalogueStore,
 } from "./catalogueStore";
-import { noteKnownBoxes } from "./choices";
+import { noteKnownExpansions } from "./choices";
 import { loadEntries, storedTexts } from "./storage/entries";
 import { checkEntitlement } from "./subscription";
 
@@ -20,9 +21,11 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Resolves when there is something true to show. The fetch and the store check go on behind. */
 export async function launch(): Promise<void> {
   void fetchOrJoin();
-  const [cached] = await Promise.all([loadCachedCatalogue(), loadEntries()]);
-  const oldChoices = new Map(storedTexts("1/choices/"));
-  cached.filter(({ id }) => oldChoices.has(id)).forEach(noteKnownBoxes);
+  const [games] = await Promise.all([loadCachedCatalogue(), loadEntries()]);
+  for (const [gameId] of storedTexts("1/choices/")) {
+    const game = gameIn({ games }, gameId);
+    if (game) noteKnownExpansions(game);
+  }
   void refreshAds();
 }
 

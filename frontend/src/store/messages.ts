@@ -6,7 +6,13 @@ export interface Message {
   isVisible: boolean;
 }
 
-export const useMessageStore = create<{ message?: Message }>(() => ({}));
+interface MessageState {
+  message?: Message;
+  /** The height of the focused screen's notices and actions, which a toast must not cover. */
+  clearance: number;
+}
+
+export const useMessageStore = create<MessageState>(() => ({ clearance: 0 }));
 
 export function toast(text: string): void {
   useMessageStore.setState({ message: { text, isVisible: true } });
@@ -18,4 +24,8 @@ export function announce(text: string): void {
 
 export function clearMessage(): void {
   useMessageStore.setState({ message: undefined });
+}
+
+export function keepToastsAbove(clearance: number): void {
+  useMessageStore.setState({ clearance });
 }

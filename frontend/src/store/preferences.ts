@@ -7,22 +7,35 @@ import { edit, type Entry, useEntry, useStorage, valueOf } from "./storage/entri
 export const LANGUAGE_CHOICES = ["system", ...LANGUAGES] as const;
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
 
-function preference<T>(name: string, schema: v.GenericSchema<T>, fallback: NoInfer<T>): Entry<T> {
-  return { key: `1/${name}`, read: (json) => (v.is(schema, json) ? json : fallback) };
+function preference<T>(key: string, schema: v.GenericSchema<T>, fallback: NoInfer<T>): Entry<T> {
+  return { key, read: (json) => (v.is(schema, json) ? json : fallback) };
 }
 
-export const language = preference("language", v.picklist(LANGUAGE_CHOICES), "system");
-export const theme = preference("theme", v.picklist(THEME_CHOICES), "system");
+export const language = preference("1/language", v.picklist(LANGUAGE_CHOICES), "system");
+export const theme = preference("1/theme", v.picklist(THEME_CHOICES), "system");
 export const randomizeCount = preference(
-  "randomizeCount",
+  "1/randomizeCount",
   v.pipe(v.number(), v.integer(), v.minValue(0)),
   0
 );
-export const entitlement = preference("entitlement", entitlementSchema, {
+export const entitlement = preference("1/entitlement", entitlementSchema, {
   adFree: false,
   expiresAt: null,
   lastCheckedAt: new Date(0).toISOString(),
 });
+
+/** Clockwise from the host. One list serves all games. */
+export const playerNames = preference("3/names", v.array(v.string()), []);
+
+const walkSchema = v.object({
+  token: v.string(),
+  step: v.pipe(v.number(), v.integer(), v.minValue(0)),
+});
+
+/** The step that laying out has reached, for the setup with this token. */
+export function walkPlace(gameId: string): Entry<v.InferOutput<typeof walkSchema>> {
+  return preference(`3/walk/${gameId}`, walkSchema, { token: "", step: 0 });
+}
 
 export function setPreference<T>(entry: Entry<T>, value: T): void {
   edit(entry, () => value);
@@ -35,7 +48,7 @@ export function useIsAdFree(): boolean {
 const flagSchema = v.boolean();
 
 export function favorite(gameId: string): Entry<boolean> {
-  return preference(`favorite/${gameId}`, flagSchema, false);
+  return preference(`1/favorite/${gameId}`, flagSchema, false);
 }
 
 export function useIsFavorite(gameId: string): boolean {

@@ -24,7 +24,7 @@ export interface Palette {
   scrim: string;
 }
 
-export const palettes: Record<Scheme, Palette> = {
+const schemes: Record<Scheme, Palette> = {
   dark: {
     page: "#0e0e13",
     panel: "#19191f",
@@ -49,7 +49,7 @@ export const palettes: Record<Scheme, Palette> = {
     page: "#f5ecd7",
     panel: "#fbf4e2",
     inset: "#eddfbf",
-    raised: "#fff8e8",
+    raised: "#fffcf3",
     text: "#1a1412",
     quiet: "#6b5e4a",
     primary: "#006a75",
@@ -65,4 +65,11 @@ export const palettes: Record<Scheme, Palette> = {
     glow: "#6b5e4a24",
     scrim: "#000000bf",
   },
+};
+
+const PAPER = "#ffffff";
+
+export const palettes: Record<Scheme | "print", Palette> = {
+  ...schemes,
+  print: { ...schemes.light, page: PAPER, panel: PAPER, raised: PAPER, glow: "transparent" },
 };

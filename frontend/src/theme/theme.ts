@@ -8,6 +8,7 @@ import { type TextVariant, typographyFor } from "./typography";
 export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
 export const HEADER_HEIGHT = 64;
+export const ACTION_BAR_HEIGHT = 68;
 /** Lists and forms grow no wider than this. */
 export const READING_WIDTH = 640;
 /** From this width, type is larger and a result uses the room. */
@@ -16,14 +17,23 @@ export const TABLET_TYPE_SCALE = 1.15;
 
 export const CENTERED: ViewStyle = { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" };
 
+/** The ground of a card. Its edge is a shadow, which takes no room. */
+export function raisedOn(colors: Palette): ViewStyle {
+  return { backgroundColor: colors.raised, boxShadow: `0 0 0 1px ${colors.hairline}` };
+}
+
 export interface Theme {
   colors: Palette;
   type: Record<TextVariant, TextStyle>;
+  isTablet: boolean;
+  isPrinting: boolean;
 }
 
-export function createTheme(scheme: Scheme, language: Language, isTablet = false): Theme {
+export function createTheme(scheme: Scheme | "print", language: Language, isTablet = false): Theme {
   return {
     colors: palettes[scheme],
+    isTablet,
+    isPrinting: scheme === "print",
     type: StyleSheet.create(typographyFor(language, isTablet ? TABLET_TYPE_SCALE : 1)),
   };
 }

@@ -3,9 +3,6 @@ import type { Language } from "../i18n";
 import { fontStyleOf } from "./fonts";
 import { type Typeface, TYPEFACES } from "./typefaces";
 
-/** For digits and Latin letters, whatever the language. */
-export const NUMBER_FONT = fontStyleOf("SpaceGrotesk_700Bold").fontFamily;
-
 export type TextVariant =
   | "title"
   | "heading"

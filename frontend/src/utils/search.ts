@@ -1,6 +1,7 @@
-import type { Game } from "@randomizer/engine";
+import type { Component, Game, Label, Listing } from "@randomizer/engine";
 import { disassemble, getChoseong } from "es-hangul";
 import deburr from "lodash/deburr";
+import memoize from "lodash/memoize";
 
 const MAX_QUERY_LENGTH = 500;
 const ARTICLES = ["the", "a", "an"];
@@ -12,23 +13,19 @@ function simplify(text: string): string {
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .normalize("NFC");
-  return deburr(bare.toLowerCase()).replace(/[^\p{L}\p{N}]/gu, "");
+  return deburr(bare.toLowerCase().replaceAll("&", "and")).replace(/[^\p{L}\p{N}]/gu, "");
 }
 
-const searchKeys = new Map<string, string>();
+const simplifyName = memoize(simplify);
 
 /** Hangul is split into letters, so a half-typed syllable is a prefix of the whole one. */
-function searchKeyOf(name: string): string {
-  const known = searchKeys.get(name);
-  if (known !== undefined) return known;
-  const simple = simplify(name);
-  const key = /[가-힣]/.test(simple) ? `${disassemble(simple)} ${getChoseong(simple)}` : simple;
-  searchKeys.set(name, key);
-  return key;
-}
+const searchKeyOf = memoize((name: string): string => {
+  const simple = simplifyName(name);
+  return /[가-힣]/.test(simple) ? `${disassemble(simple)} ${getChoseong(simple)}` : simple;
+});
 
 /** A test of whether every word of `query` is in one name or another, in any order. */
-export function matcherFor(query: string): (names: readonly string[]) => boolean {
+function matcherFor(query: string): (names: readonly string[]) => boolean {
   const typed = query.trim();
   if (typed === "" || typed.length > MAX_QUERY_LENGTH) return () => typed === "";
   const all = typed
@@ -42,12 +39,43 @@ export function matcherFor(query: string): (names: readonly string[]) => boolean
 }
 
 /** By title, or where no title matches, by the name of an expansion. */
-export function searchGames(games: readonly Game[], query: string): Game[] {
+export function searchGames(games: readonly Listing[], query: string): Listing[] {
   const matches = matcherFor(query);
-  const titlesOf = ({ title, titleKo, aliases }: Game): string[] => [title, titleKo, ...aliases];
+  const titlesOf = ({ title, titleKo, aliases }: Listing): string[] => [title, titleKo, ...aliases];
   const byTitle = games.filter((game) => matches(titlesOf(game)));
   if (byTitle.length > 0) return byTitle;
   return games.filter((game) =>
     game.expansions.some(({ name, nameKo }) => matches([name, nameKo, ...titlesOf(game)]))
+  );
+}
+
+/**
+ * By name, detail, kind or expansion. A query that is exactly some component's name finds no
+ * longer names, so that "Board B" is one board.
+ */
+export function searchComponents(
+  game: Game,
+  components: readonly Component[],
+  query: string
+): readonly Component[] {
+  if (query.trim() === "") return components;
+  const groupNamesOf = ({ type, expansionId, attrs }: Component): string[] => {
+    const expansions = game.expansions.filter(
+      ({ id }) => id === expansionId || id === attrs.alsoInExpansionId
+    );
+    const labels: (Label | undefined)[] = [game.terms[type], ...expansions];
+    return labels.flatMap((label) => (label ? [label.name, label.nameKo] : []));
+  };
+  const matches = matcherFor(query);
+  const found = components.filter((one) =>
+    matches([one.name, one.nameKo, one.detail, one.detailKo, ...groupNamesOf(one)])
+  );
+
+  const whole = simplify(query.slice(0, MAX_QUERY_LENGTH));
+  const isExact = ({ name, nameKo }: Component): boolean =>
+    [name, nameKo].some((one) => one !== "" && simplifyName(one) === whole);
+  if (!found.some(isExact)) return found;
+  return found.filter(
+    (one) => isExact(one) || groupNamesOf(one).some((name) => simplifyName(name).includes(whole))
   );
 }

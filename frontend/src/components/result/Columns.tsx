@@ -1,28 +1,16 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GUTTER } from "../../theme/theme";
-import { CELL_GAP } from "./measure";
+import { CELL_GAP } from "./cells";
 
-interface Props {
-  /** How many children would fill the row. */
-  count: number;
-  /** By column. The others give way to a column that needs more than its share. */
-  leastWidths?: readonly number[];
-  children: ReactNode;
-}
-
-/** One row of equal columns, a child in each. */
-export function Columns({ count, leastWidths, children }: Props): ReactNode {
-  const cells = Children.toArray(children);
+/** One row of `count` equal columns. Each child must have the style `CELL`. */
+export function Columns({ count, children }: { count: number; children: ReactNode }): ReactNode {
+  const missing = Math.max(0, count - Children.count(children));
   return (
     <View style={styles.row}>
-      {Array.from({ length: count }, (_, column) => (
-        <View
-          key={column}
-          style={[styles.column, leastWidths && { minWidth: leastWidths[column] }]}
-        >
-          {cells[column]}
-        </View>
+      {children}
+      {Array.from({ length: missing }, (_, column) => (
+        <View key={column} style={styles.cell} />
       ))}
     </View>
   );
@@ -30,5 +18,8 @@ export function Columns({ count, leastWidths, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: CELL_GAP, paddingBottom: CELL_GAP, paddingHorizontal: GUTTER },
-  column: { flex: 1 },
+  // Equal widths that all shrink alike, whatever padding each cell has.
+  cell: { flexBasis: "100%", flexShrink: 1, minWidth: 0 },
 });
+
+export const CELL = styles.cell;

@@ -1,54 +1,66 @@
-import type { Target } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWords } from "../../i18n/words";
 import { GUTTER, TOUCH_SIZE } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Artwork } from "../ui/Artwork";
 import { IconButton } from "../ui/IconButton";
-import { useResultContext } from "./selection";
+import { SCREEN_ONLY } from "../ui/platformProps";
+import { type RedrawRequest, useResultContext } from "./resultContext";
 
 interface Props {
   title: string;
   hint?: string;
   /** What its button offers to redraw. */
-  targets: Target[];
-  /** Names the targets, where the title does not. */
-  subject?: string;
+  redraws: RedrawRequest;
+  /** The last edit changed what the title says. */
+  isChanged?: boolean;
 }
 
-export function Heading({ title, hint, targets, subject = title }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { canRedraw, onSelect } = useResultContext();
+export function Heading({ title, hint, redraws, isChanged }: Props): ReactNode {
+  const { t } = useWords();
+  const { onRedraw } = useResultContext();
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <AppText variant="heading" level={2}>
+        <AppText variant="heading" level={2} tone={isChanged ? "secondary" : "text"}>
           {title}
         </AppText>
-        {hint && (
+        {Boolean(hint) && (
           <AppText variant="caption" tone="quiet" style={styles.hint}>
             {hint}
           </AppText>
         )}
       </View>
-      {canRedraw && targets.length > 0 && (
+      {onRedraw && redraws.targets.length > 0 && (
         <IconButton
           icon="refresh"
-          tone="primary"
-          label={t("redraw.named", { name: subject })}
-          onPress={() => onSelect({ title: subject, targets })}
+          tone={isChanged ? "secondary" : "primary"}
+          label={t("redraw.named", { name: redraws.title })}
+          onPress={() => onRedraw(redraws)}
+          {...SCREEN_ONLY}
         />
       )}
     </View>
   );
 }
 
-export function Subheading({ title, imageUrl }: { title: string; imageUrl?: string }): ReactNode {
+interface SubheadingProps {
+  title: string;
+  imageUrl?: string;
+  /** It only names a pile, under labels that matter more. */
+  isQuiet?: boolean;
+}
+
+export function Subheading({ title, imageUrl, isQuiet }: SubheadingProps): ReactNode {
   return (
     <View style={styles.subheading}>
       {imageUrl && <Artwork path={imageUrl} size={20} />}
-      <AppText variant="tag" tone="primary" style={styles.words}>
+      <AppText
+        variant={isQuiet ? "caption" : "tag"}
+        tone={isQuiet ? "quiet" : "primary"}
+        style={styles.words}
+      >
         {title}
       </AppText>
     </View>
@@ -69,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingBottom: 4,
+    paddingBottom: 3,
     paddingHorizontal: GUTTER,
   },
 });

@@ -1,62 +1,76 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useEffect, useRef } from "react";
+import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from "react-native";
+import { useWords } from "../../i18n/words";
 import { GUTTER, themedStyles } from "../../theme/theme";
+import { useListView } from "../list/listView";
 import { AppText } from "../ui/AppText";
+import { SCREEN_ONLY } from "../ui/platformProps";
 import { Tappable } from "../ui/Tappable";
 
-interface Chip {
+export interface Chip {
   rowKey: string;
   title: string;
 }
 
-type OnJump = (rowKey: string) => void;
-
-export function JumpChips({
-  chips,
-  onJump,
-}: {
+interface Props {
   chips: readonly Chip[];
-  onJump: OnJump;
-}): ReactNode {
-  const { t } = useTranslation();
+  onJump: (rowKey: string) => void;
+}
+
+export function JumpChips({ chips, onJump }: Props): ReactNode {
+  const { t } = useWords();
   const styles = useStyles();
+  const currentKey = useListView(
+    (view) => chips.slice(1).find(({ rowKey }) => rowKey === view.currentKey)?.rowKey
+  );
+  const bar = useRef<ScrollViewInstance>(null);
+  const strip = useRef<ViewInstance>(null);
+  const current = useRef<ViewInstance>(null);
+
+  // A marked chip is no use out of sight.
+  useEffect(() => {
+    if (!current.current || !strip.current) return;
+    const frame = bar.current?.getNativeScrollRef()?.getBoundingClientRect();
+    const { left, right } = current.current.getBoundingClientRect();
+    if (!frame || (left >= frame.left && right <= frame.right)) return;
+    bar.current?.scrollTo({ x: left - strip.current.getBoundingClientRect().left - 3 * GUTTER });
+  }, [currentKey]);
+
   return (
-    <View role="navigation" aria-label={t("result.jumpTo")} style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {chips.map((chip) => (
-          <JumpChip key={chip.rowKey} {...chip} onJump={onJump} />
-        ))}
+    <View role="navigation" aria-label={t("result.jumpTo")} style={styles.bar} {...SCREEN_ONLY}>
+      <ScrollView ref={bar} horizontal showsHorizontalScrollIndicator={false}>
+        <View ref={strip} style={styles.chips}>
+          {chips.map(({ rowKey, title }) => (
+            <Tappable
+              key={rowKey}
+              ref={rowKey === currentKey ? current : undefined}
+              aria-current={rowKey === currentKey}
+              onPress={() => onJump(rowKey)}
+              style={styles.target}
+            >
+              <AppText variant="tag" style={[styles.chip, rowKey === currentKey && styles.current]}>
+                {title}
+              </AppText>
+            </Tappable>
+          ))}
+        </View>
       </ScrollView>
     </View>
   );
 }
 
-function JumpChip({ rowKey, title, onJump }: Chip & { onJump: OnJump }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Tappable onPress={() => onJump(rowKey)} style={styles.target}>
-      <AppText variant="tag" style={styles.chip}>
-        {title}
-      </AppText>
-    </Tappable>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.page },
-  chips: { gap: 6, paddingHorizontal: GUTTER },
+  chips: { flexDirection: "row", gap: 6, paddingHorizontal: GUTTER },
   target: { justifyContent: "center" },
   chip: {
     paddingVertical: 6,
     paddingHorizontal: 12,
+    overflow: "hidden",
     borderRadius: 15,
     borderWidth: 1,
     borderColor: colors.outline,
     textAlign: "center",
   },
+  current: { color: colors.page, borderColor: colors.primary, backgroundColor: colors.primary },
 }));

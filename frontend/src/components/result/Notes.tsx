@@ -1,26 +1,36 @@
+import type { Note } from "@randomizer/engine";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GUTTER } from "../../theme/theme";
+import { useWords } from "../../i18n/words";
+import { GUTTER, useTheme } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { TextButton } from "../ui/TextButton";
-import { leastEms } from "./fitting";
 
-/** About four lines on a phone. */
-const MAX_UNFOLDED_EMS = 100;
+/** In English letters: about four lines on a phone. */
+const MAX_UNFOLDED_LENGTH = 190;
+
+interface Props {
+  notes: readonly Note[];
+  /** They are what the reader came for, so they never fold. */
+  isOpen?: boolean;
+  isLarge?: boolean;
+}
 
 /** Lines for the table. Past a few lines, they fold. */
-export function Notes({ notes }: { notes: readonly string[] }): ReactNode {
-  const { t } = useTranslation();
+export function Notes({ notes, isOpen: staysOpen, isLarge }: Props): ReactNode {
+  const words = useWords();
+  const { isPrinting } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const folds = leastEms(notes, 1) > MAX_UNFOLDED_EMS;
+  if (notes.length === 0) return null;
+  const length = notes.reduce((total, { text }) => total + text.length, 0);
+  const folds = length > MAX_UNFOLDED_LENGTH && !staysOpen && !isPrinting;
   return (
     <View testID="notes" style={styles.notes}>
       {folds && (
         <TextButton
           icon={isOpen ? "expand-less" : "expand-more"}
-          label={t("result.notes", { count: notes.length })}
+          label={words.t("result.notes", { count: notes.length })}
           aria-expanded={isOpen}
           onPress={() => setIsOpen(!isOpen)}
           style={styles.fold}
@@ -28,10 +38,10 @@ export function Notes({ notes }: { notes: readonly string[] }): ReactNode {
       )}
       {(isOpen || !folds) &&
         notes.map((note, index) => (
-          <View key={index} style={styles.note}>
-            <Icon name="info-outline" tone="secondary" size={16} />
-            <AppText variant="small" style={styles.text}>
-              {note}
+          <View key={index} style={[styles.note, isLarge && styles.large]}>
+            <Icon name="info-outline" tone="secondary" size={isLarge ? 20 : 16} />
+            <AppText variant={isLarge ? "detail" : "small"} style={styles.text}>
+              {words.note(note)}
             </AppText>
           </View>
         ))}
@@ -43,5 +53,6 @@ const styles = StyleSheet.create({
   notes: { paddingHorizontal: GUTTER },
   fold: { alignSelf: "flex-start", marginLeft: -9 },
   note: { flexDirection: "row", gap: 6, paddingVertical: 3 },
+  large: { gap: 8, paddingVertical: 5 },
   text: { flex: 1 },
 });

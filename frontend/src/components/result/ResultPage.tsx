@@ -1,144 +1,158 @@
-import { type Game, layOutResult, MAP_KEY, type Setup } from "@randomizer/engine";
+import {
+  type Change,
+  type Game,
+  layOutResult,
+  MAP_KEY,
+  type Setup,
+  type ShownComponent,
+} from "@randomizer/engine";
 import upperFirst from "lodash/upperFirst";
-import { type ReactNode, type RefObject, useContext } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Fragment, type ReactNode, type RefObject } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { GameMap, type HandEdit, hasMap } from "../../games";
-import { useCatalogueWords } from "../../i18n/words";
-import { GUTTER, TABLET_TYPE_SCALE, TABLET_WIDTH } from "../../theme/theme";
-import { TextScaleContext } from "../ui/TextScale";
-import { type ListHandle, type ListRow, WindowedList } from "../list/WindowedList";
+import { GameMap, type HandEdit } from "../../games";
+import { seatNamesFor } from "../../i18n/seatNames";
+import { useWords } from "../../i18n/words";
+import { GUTTER, useTheme } from "../../theme/theme";
+import { GrowingList, type ListHandle, type ListRow } from "../list/GrowingList";
+import { SCREEN_ONLY } from "../ui/platformProps";
+import type { RowContext } from "./blockRows";
+import { useSpace } from "./cells";
 import { JumpChips } from "./JumpChips";
-import type { Room } from "./measure";
+import { LayOutButton } from "./LayOutButton";
 import { Notes } from "./Notes";
+import { Overview, Players } from "./Overview";
 import { panesFor } from "./panes";
-import { headingKeyOf, partRows, pictureScale } from "./partRows";
-import { Seats } from "./Seats";
-import { ResultContext, type Selection } from "./selection";
+import { type RedrawRequest, ResultContext } from "./resultContext";
+import { rowKeyOf, sectionRows } from "./sectionRows";
 import { Summary } from "./Summary";
 
 /** The rows that a screen may jump to. */
-export const CONTROLS_TOP = "controls";
+export const PAGE_TOP = "heading";
 export const RESULT_TOP = "result";
 
-const MIN_PARTS_FOR_CHIPS = 4;
-const NO_MARKS: ReadonlySet<string> = new Set();
+const MIN_SECTIONS_FOR_CHIPS = 4;
+const NO_CHANGES: readonly Change[] = [];
+/** A printed sheet is about this wide, whatever the window is. */
+const PAPER_WIDTH = 680;
 
 interface Props {
   game: Game;
-  setup?: Setup;
+  setup?: Setup & { names?: string[] };
   list: RefObject<ListHandle | null>;
   /** Above the result, or alone where there is none. */
-  controls?: ReactNode;
-  /** A word on the result as a whole, at its top. */
+  heading?: ReactNode;
+  /** About the result as a whole, at its top. */
   notice?: ReactNode;
-  marks?: ReadonlySet<string>;
-  onSelect: (selection: Selection) => void;
+  /** Stands beside "Lay it out". */
+  action?: ReactNode;
+  floating?: ReactNode;
+  /** What the last edit changed. */
+  changes?: readonly Change[];
+  onSelect: (shown: ShownComponent) => void;
   onCopySeed: () => void;
-  /** Without it the result is read-only. */
-  onEdit?: (edit: HandEdit) => void;
+  onLayOut: () => void;
+  /** Without these the result is read-only. */
+  onRedraw?: (request: RedrawRequest) => void;
+  onHandEdit?: (edit: HandEdit) => void;
 }
 
 /** Shows a setup from its stored ids, and never draws again. */
 export function ResultPage(props: Props): ReactNode {
-  const {
-    game,
-    setup,
-    list,
-    controls,
-    notice,
-    marks = NO_MARKS,
-    onSelect,
-    onCopySeed,
-    onEdit,
-  } = props;
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
-  const { width, height } = useWindowDimensions();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const isTablet = width >= TABLET_WIDTH;
-  const textScale = useContext(TextScaleContext) * (isTablet ? TABLET_TYPE_SCALE : 1);
+  const { game, setup, list, heading, notice, action, floating, changes = NO_CHANGES } = props;
+  const { onSelect, onCopySeed, onLayOut, onRedraw, onHandEdit } = props;
+  const words = useWords();
+  const { t } = words;
+  const { isPrinting } = useTheme();
+  const { left, right } = useSafeAreaInsets();
+  const windowWidth = useWindowDimensions().width - left - right;
+  const hasMap = Boolean(setup?.mapLayout);
+  const panes = panesFor(isPrinting ? PAPER_WIDTH : windowWidth, hasMap);
+  const [listSpace, seatsSpace] = [useSpace(panes.listWidth), useSpace(panes.seatsWidth)];
 
-  const isMapped = setup !== undefined && hasMap(game, setup);
-  const panes = panesFor(width - left - right, height - top - bottom, isMapped);
-  const roomIn = (paneWidth: number): Room => ({
-    game,
-    words,
-    textScale,
-    isTablet,
-    width: paneWidth - 2 * GUTTER,
-  });
-  const room = roomIn(panes.listWidth);
-  const { seats = [], notes = [], parts = [] } = setup ? layOutResult(game, setup) : {};
-
-  const onRedraw = (): void => onSelect({ title: t("map.title"), targets: [{ key: MAP_KEY }] });
-  const map = isMapped && (
+  const layOutButton = <LayOutButton onPress={onLayOut} />;
+  const map = setup && hasMap && (
     <GameMap
       game={game}
       setup={setup}
       width={panes.mapWidth}
-      maxHeight={panes.mapHeight}
-      onEdit={onEdit}
-      onRedraw={onEdit && onRedraw}
+      changes={changes}
+      action={layOutButton}
+      onEdit={onHandEdit}
+      onRedraw={
+        onRedraw && (() => onRedraw({ title: t("map.title"), targets: [{ key: MAP_KEY }] }))
+      }
     />
   );
-  const lead = setup && (
-    <View testID="result">
-      {notice}
-      <Summary game={game} setup={setup} onCopySeed={onCopySeed} />
-      <View style={panes.map === "beside" && styles.abreast}>
-        <View style={panes.map === "beside" && styles.fill}>
-          {seats.length > 0 && (
-            <Seats
-              seats={seats}
-              room={roomIn(panes.seatsWidth)}
-              pictureSize={36 * pictureScale(room)}
-            />
-          )}
-        </View>
-        {panes.map !== "pinned" && <View style={isMapped && { width: panes.mapWidth }}>{map}</View>}
-      </View>
-    </View>
-  );
 
-  const chips = [
-    { rowKey: RESULT_TOP, title: t("result.top") },
-    ...parts.map((part) => ({
-      rowKey: headingKeyOf(part),
-      title: upperFirst(words.name(part.title)),
-    })),
-  ];
-  const jumpTo = (key: string): void => list.current?.jumpTo(key);
-  const head: ListRow[] = [
-    { key: CONTROLS_TOP, estimate: controls ? 300 : 0, render: () => controls },
-    ...(lead ? [{ key: RESULT_TOP, estimate: panes.leadEstimate, render: () => lead }] : []),
-  ];
-  const bar = {
-    key: "chips",
-    estimate: 44,
-    render: () => <JumpChips chips={chips} onJump={jumpTo} />,
-  };
-  const rows = [
-    ...(notes.length > 0
-      ? [{ key: "notes", estimate: 44, render: () => <Notes notes={notes.map(words.note)} /> }]
-      : []),
-    ...parts.flatMap((part) => partRows(part, room, t)),
-  ];
+  function resultRows(shown: Setup): ListRow[] {
+    const seatNames = seatNamesFor(shown, words);
+    const { seats, leading, notes, sections } = layOutResult(game, shown, seatNames.inNotes);
+    const context: RowContext = { space: listSpace, words, seatNames, changes };
+    const beside: RowContext = { ...context, space: seatsSpace };
+    // Nothing may come between the seats and what they pick from, not even a map.
+    const [above, below] = hasMap ? [leading, sections] : [[], [...leading, ...sections]];
+    const orderNotes = notes.filter(({ about }) => about === "order" && seats.length > 0);
+
+    const picks = (
+      <>
+        <Players seats={seats} orderNotes={orderNotes} context={beside} />
+        {above
+          .flatMap((section) => sectionRows(section, beside))
+          .map(({ key, node }) => (
+            <Fragment key={key}>{node}</Fragment>
+          ))}
+      </>
+    );
+    const summary = <Summary game={game} setup={shown} onCopySeed={onCopySeed} />;
+    const overview = (
+      <View testID="result">
+        {notice}
+        <Overview
+          panes={panes}
+          summary={summary}
+          picks={picks}
+          map={panes.map !== "pinned" && map}
+        />
+      </View>
+    );
+    const actions = (
+      <View style={styles.actions} {...SCREEN_ONLY}>
+        {!hasMap && layOutButton}
+        {action}
+      </View>
+    );
+    const chips = [
+      { rowKey: RESULT_TOP, title: t("result.top") },
+      ...below.map((section) => ({
+        rowKey: rowKeyOf(section),
+        title: upperFirst(words.name(section.title)),
+      })),
+    ];
+    const chipBar = <JumpChips chips={chips} onJump={(key) => list.current?.jumpTo(key)} />;
+    return [
+      { key: RESULT_TOP, node: overview, isAnchor: true },
+      { key: "actions", node: actions },
+      ...(below.length >= MIN_SECTIONS_FOR_CHIPS
+        ? [{ key: "chips", node: chipBar, isSticky: true }]
+        : []),
+      { key: "notes", node: <Notes notes={notes.filter((note) => !orderNotes.includes(note))} /> },
+      ...below.flatMap((section) => sectionRows(section, context, leading.includes(section))),
+    ];
+  }
 
   return (
-    <ResultContext value={{ game, onSelect, marks, canRedraw: onEdit !== undefined }}>
+    <ResultContext value={{ game, onSelect, onRedraw }}>
       <View style={styles.page}>
-        {panes.map === "pinned" && (
-          <ScrollView tabIndex={0} style={[styles.pinned, { width: panes.mapWidth }]}>
-            {map}
-          </ScrollView>
-        )}
-        <WindowedList
+        {panes.map === "pinned" && <View style={{ width: panes.mapWidth }}>{map}</View>}
+        <GrowingList
           ref={list}
-          head={head}
-          bar={parts.length >= MIN_PARTS_FOR_CHIPS ? bar : undefined}
-          rows={rows}
+          rows={[
+            { key: PAGE_TOP, node: heading, isAnchor: true },
+            ...(setup ? resultRows(setup) : []),
+          ]}
+          firstCount={3}
+          floating={floating}
           contentStyle={[styles.content, { maxWidth: panes.listWidth }]}
         />
       </View>
@@ -148,8 +162,13 @@ export function ResultPage(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: "row" },
-  pinned: { flexGrow: 0, flexShrink: 0 },
   content: { width: "100%", alignSelf: "center", paddingBottom: 8 },
-  abreast: { flexDirection: "row-reverse" },
-  fill: { flex: 1 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingLeft: GUTTER - 8,
+    paddingRight: GUTTER - 8,
+  },
 });

@@ -1,134 +1,143 @@
-import { ALL_HANDS, type SeatEntry, type Target, TURN_ORDER } from "@randomizer/engine";
+import { ALL_HANDS, type ShownSeat } from "@randomizer/engine";
 import chunk from "lodash/chunk";
 import isEqual from "lodash/isEqual";
 import { Fragment, memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogueWords } from "../../i18n/words";
-import { themedStyles } from "../../theme/theme";
+import { useWords, type Words } from "../../i18n/words";
+import { raisedOn, themedStyles } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
+import { SCREEN_ONLY } from "../ui/platformProps";
 import { Tappable } from "../ui/Tappable";
-import { Columns } from "./Columns";
-import { countAbreast, evenColumns } from "./fitting";
-import { Heading } from "./Heading";
-import { CELL_GAP, columnsFor, type Room } from "./measure";
-import { Piece } from "./Piece";
-import { useResultContext } from "./selection";
+import { isChanged, type RowContext } from "./blockRows";
+import { columnsFor, pictureSizeOf } from "./cells";
+import { CELL, Columns } from "./Columns";
+import { ComponentCard } from "./ComponentCard";
+import { useResultContext } from "./resultContext";
 
 const NAMED_TURNS = ["1", "2", "3", "4", "5", "6", "7"] as const;
-const BARE_SEAT_WIDTH = 60;
 
-interface Props {
-  seats: readonly SeatEntry[];
-  room: Room;
-  pictureSize: number;
+/** "1st", and so on. Empty where there is no order of play. */
+export function turnNameOf({ turn }: ShownSeat, { t }: Words): string {
+  if (!turn) return "";
+  const named = NAMED_TURNS[turn - 1];
+  return named ? t(`result.turn.${named}`) : t("result.turn.later", { turn });
 }
 
-/** Who starts, and a card for each seat in order of play. */
-export const Seats = memo(SeatCards, isEqual);
-
-// Every change lays the result out anew, so seats are compared by value.
-function SeatCards({ seats, room, pictureSize }: Props): ReactNode {
-  const { t } = useTranslation();
-  const starter = seats.find(({ turn }) => turn === 1)?.seat;
-  const pieces = seats.flatMap(({ hands }) => hands.flatMap((hand) => hand.pieces));
-  const keys = new Set(seats.flatMap(({ hands }) => hands.map(({ key }) => key)));
-  const targets: Target[] = [...(starter ? [TURN_ORDER] : []), ...keys].map((key) => ({ key }));
-  const abreast =
-    pieces.length > 0
-      ? columnsFor(pieces, Math.min(seats.length, room.width > 700 ? 4 : 2), room)
-      : countAbreast(room.width, BARE_SEAT_WIDTH * room.textScale, CELL_GAP, seats.length);
-  const columns = evenColumns(seats.length, abreast);
-
-  return (
-    <View testID="seats">
-      <Heading
-        title={starter ? t("result.starts", { seat: starter }) : t("result.seats")}
-        hint={seats.length > 1 ? t("result.seatsHint") : undefined}
-        subject={t("result.seats")}
-        targets={targets}
-      />
-      {chunk(seats, columns).map((line, index) => (
-        <Columns key={index} count={columns}>
-          {line.map((entry, place) => (
-            <Seat key={place} entry={entry} pictureSize={pictureSize} />
-          ))}
-        </Columns>
+/** A card for each seat, in order of play. */
+export function Seats({
+  seats,
+  context,
+}: {
+  seats: readonly ShownSeat[];
+  context: RowContext;
+}): ReactNode {
+  const { space, seatNames, changes } = context;
+  const hasHands = seats.some(({ hands }) => hands.length > 0);
+  const columns = columnsFor(hasHands ? "line" : "turn", seats.length, space);
+  const pictureSize = pictureSizeOf("line", columns, space) - 8;
+  return chunk(seats, columns).map((line, row) => (
+    <Columns key={row} count={columns}>
+      {line.map((shown, column) => (
+        <SeatCard
+          key={column}
+          shown={shown}
+          name={seatNames.of(shown.seat)}
+          pictureSize={pictureSize}
+          changed={shown.hands.map(({ components }) =>
+            components.map((one) => isChanged(one, changes))
+          )}
+        />
       ))}
-    </View>
-  );
+    </Columns>
+  ));
 }
 
-function Seat({ entry, pictureSize }: { entry: SeatEntry; pictureSize: number }): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
-  const styles = useStyles();
-  const { canRedraw, onSelect } = useResultContext();
-  const { seat, turn, label, hands } = entry;
-  const pieces = hands.flatMap((hand) => hand.pieces);
-  const name = t("result.seat", { seat });
-  const named = turn && NAMED_TURNS[turn - 1];
-  const ordinal = turn && (named ? t(`result.turn.${named}`) : t("result.turn.later", { turn }));
-  const title = (
-    <View>
-      <AppText variant="tag" tone="primary">
-        {[ordinal, name].filter(Boolean).join(pieces.length > 0 ? " · " : "\n")}
-      </AppText>
-      {label && <AppText variant="caption">{words.name(label)}</AppText>}
-    </View>
-  );
-  const targets = [
-    ALL_HANDS,
-    ...hands.filter((hand) => hand.pieces.length > 1).map(({ key }) => key),
-  ];
-  const [only] = pieces.length === 1 ? pieces : [];
+interface SeatProps {
+  shown: ShownSeat;
+  name: string;
+  pictureSize: number;
+  /** By hand and then by component. */
+  changed: boolean[][];
+}
 
-  return (
-    <View testID={`seat-${seat}`} style={[styles.card, turn === 1 && styles.starter]}>
-      {only ? (
-        <Piece isBare piece={only} shape="line" pictureSize={pictureSize} lead={title} />
-      ) : canRedraw && pieces.length > 0 ? (
-        <Tappable
-          onPress={() => onSelect({ title: name, targets: targets.map((key) => ({ key, seat })) })}
-          style={styles.header}
-        >
-          <View style={styles.title}>{title}</View>
-          <View role="img" aria-label={t("redraw.one")}>
-            <Icon name="refresh" tone="primary" size={18} />
-          </View>
-        </Tappable>
-      ) : (
-        <View style={styles.plainHeader}>{title}</View>
-      )}
-      {!only &&
-        hands.map((hand) => (
-          <Fragment key={hand.key}>
-            {hand.pieces.length > 1 && (
-              <AppText variant="caption" tone="quiet" style={styles.handTitle}>
-                {words.name(hand.title)}
+// Every edit lays the result out anew, so seats are compared by value.
+const SeatCard = memo(function SeatCard({ shown, name, pictureSize, changed }: SeatProps) {
+  const words = useWords();
+  const styles = useStyles();
+  const { onRedraw } = useResultContext();
+  const { seat, turn, label, hands } = shown;
+  const [first, ...others] = hands.flatMap(({ components }) => components);
+  const title = [turnNameOf(shown, words), name, label && words.name(label)]
+    .filter(Boolean)
+    .join(first ? " · " : "\n");
+  const card = { isBare: true, shape: "line", pictureSize } as const;
+  const titleText = (
+    <AppText variant="tag" tone="primary" style={first ? styles.title : styles.bareTitle}>
+      {title}
+    </AppText>
+  );
+
+  function redraw(): void {
+    // With one hand, the seat and that hand are the same thing.
+    const several = hands.length > 1 ? hands.filter(({ components }) => components.length > 1) : [];
+    const keys = [ALL_HANDS, ...several.map(({ key }) => key)];
+    onRedraw?.({ title: name, targets: keys.map((key) => ({ key, seat })) });
+  }
+
+  const body =
+    first && others.length === 0 ? (
+      <ComponentCard {...card} shown={first} caption={title} isChanged={changed[0]?.[0]} />
+    ) : (
+      <>
+        {onRedraw && first ? (
+          <Tappable onPress={redraw} style={styles.header}>
+            {titleText}
+            <View role="img" aria-label={words.t("redraw.one")} {...SCREEN_ONLY}>
+              <Icon name="refresh" tone="primary" size={18} />
+            </View>
+          </Tappable>
+        ) : (
+          <View style={styles.plainHeader}>{titleText}</View>
+        )}
+        {hands.map(({ key, title: pile, components }, hand) => (
+          <Fragment key={key}>
+            {components.length > 1 && (
+              <AppText variant="caption" tone="quiet" style={styles.pile}>
+                {words.name(pile)}
               </AppText>
             )}
-            {hand.pieces.map((piece, index) => (
-              <Piece key={index} isBare piece={piece} shape="line" pictureSize={pictureSize} />
+            {components.map((one, index) => (
+              <ComponentCard
+                key={index}
+                {...card}
+                shown={components.length > 1 ? one : { ...one, pile }}
+                isChanged={changed[hand]?.[index]}
+              />
             ))}
           </Fragment>
         ))}
+      </>
+    );
+  return (
+    <View testID={`seat-${seat}`} style={[CELL, styles.card, turn === 1 && styles.starter]}>
+      {body}
     </View>
   );
-}
+}, isEqual);
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexGrow: 1, paddingVertical: 2, borderRadius: 14, backgroundColor: colors.raised },
+  card: { ...raisedOn(colors), paddingVertical: 2, borderRadius: 14 },
   starter: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   header: {
     flexDirection: "row",
     alignItems: "center",
-    marginVertical: -4,
-    paddingVertical: 6,
+    marginVertical: -5,
+    paddingVertical: 7,
     paddingHorizontal: 10,
   },
-  plainHeader: { paddingVertical: 6, paddingHorizontal: 10 },
-  title: { flex: 1 },
-  handTitle: { paddingHorizontal: 10 },
+  plainHeader: { flexDirection: "row", padding: 6 },
+  title: { flex: 1, paddingLeft: 2 },
+  bareTitle: { flex: 1, textAlign: "center" },
+  pile: { paddingHorizontal: 10 },
 }));

@@ -1,37 +1,39 @@
 import {
   expansionsInPlay,
-  exclusionsOf,
   type Game,
+  isRepeatedBySeed,
   optionsInPlay,
   type Setup,
 } from "@randomizer/engine";
-import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { type CatalogueWords, useCatalogueWords } from "../../i18n/words";
+import { useWords, type Words } from "../../i18n/words";
 import { GUTTER } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
 
-const MAX_BOXES_NAMED = 3;
+const MAX_EXPANSIONS_NAMED = 3;
 
-function factsOf(game: Game, setup: Setup, words: CatalogueWords, t: TFunction): string[] {
-  const { settings } = setup;
-  const boxes = expansionsInPlay(game, settings.enabledExpansionIds);
-  const [on, total, excluded] = [boxes.length, game.expansions.length, exclusionsOf(setup).length];
+function factsOf(game: Game, { settings }: Setup, words: Words): string[] {
+  const { t } = words;
+  const { playerCount, excludedComponentIds, playedComponentIds = [] } = settings;
+  const expansions = expansionsInPlay(game, settings.enabledExpansionIds);
+  const [on, total] = [expansions.length, game.expansions.length];
 
-  const facts = [t("setup.playerCount", { count: settings.playerCount })];
+  const facts = [t("setup.playerCount", { count: playerCount })];
   if (on > 1 && on === total) facts.push(t("result.allExpansions"));
-  else if (on > MAX_BOXES_NAMED && total > 2 * MAX_BOXES_NAMED)
+  else if (on > MAX_EXPANSIONS_NAMED && total > 2 * MAX_EXPANSIONS_NAMED) {
     facts.push(t("result.someExpansions", { on, total }));
-  else if (on > 0) facts.push(...boxes.map(words.name));
+  } else if (on > 0) facts.push(...expansions.map(words.name));
   else if (total > 0) facts.push(t("result.baseOnly"));
   for (const { option, value, isDefault } of optionsInPlay(game, settings)) {
     if (!isDefault) facts.push(`${words.name(option)}: ${words.name(value)}`);
   }
-  if (excluded > 0) facts.push(t("setup.excluded", { number: excluded }));
+  if (excludedComponentIds.length > 0)
+    facts.push(t("setup.excluded", { number: excludedComponentIds.length }));
+  if (playedComponentIds.length > 0)
+    facts.push(t("played.avoided", { number: playedComponentIds.length }));
   return facts;
 }
 
@@ -41,22 +43,32 @@ interface Props {
   onCopySeed: () => void;
 }
 
-/** The settings and seed that a result was drawn with, whatever the controls say now. */
+/** A result's own settings, whatever the controls say now, and how to repeat it. */
 export function Summary({ game, setup, onCopySeed }: Props): ReactNode {
-  const { t } = useTranslation();
-  const facts = factsOf(game, setup, useCatalogueWords(), t);
-  const seed = t("result.seed", { seed: setup.seed });
-  const count = setup.redraws?.length ?? 0;
+  const words = useWords();
+  const { t } = words;
+  const { seed, edits = [] } = setup;
+  const isRepeated = isRepeatedBySeed(setup);
+  const lines = isRepeated
+    ? [
+        t("result.seed", { seed }),
+        ...(edits.length > 0 ? [t("redraw.count", { count: edits.length })] : []),
+      ]
+    : [t("result.editedSeed", { seed }), t("result.repeatByLink")];
   return (
     <View style={styles.summary}>
       <AppText testID="summary" variant="small" style={styles.facts}>
-        {facts.join(" · ")}
+        {factsOf(game, setup, words).join(" · ")}
       </AppText>
-      <Tappable aria-label={`${seed}. ${t("seed.copy")}`} onPress={onCopySeed} style={styles.seed}>
+      <Tappable
+        aria-label={isRepeated ? `${lines[0]}. ${t("seed.copy")}` : undefined}
+        onPress={onCopySeed}
+        style={styles.seed}
+      >
         <AppText testID="seed" variant="caption" tone="quiet" style={styles.seedText}>
-          {count > 0 ? `${seed}\n${t("redraw.count", { count })}` : seed}
+          {lines.join("\n")}
         </AppText>
-        <Icon name="content-copy" tone="quiet" size={16} />
+        {isRepeated && <Icon name="content-copy" tone="quiet" size={16} />}
       </Tappable>
     </View>
   );
@@ -70,7 +82,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     paddingHorizontal: GUTTER,
   },
-  facts: { flexGrow: 1, flexBasis: 160, paddingVertical: 4 },
-  seed: { flexDirection: "row", alignItems: "center", gap: 4 },
-  seedText: { textAlign: "right" },
+  facts: { flexGrow: 1, flexBasis: 140, paddingVertical: 4 },
+  seed: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 4 },
+  seedText: { flexShrink: 1, textAlign: "right" },
 });

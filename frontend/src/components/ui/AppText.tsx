@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { Platform, Text, type TextProps } from "react-native";
 import type { Palette } from "../../theme/palettes";
 import { themedStyles, useTheme } from "../../theme/theme";
 import type { TextVariant } from "../../theme/typography";
@@ -22,11 +22,15 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3 | 4;
 }
 
+/** Below API 35, Android breaks Korean inside a word unless a word joiner stands here. */
+const BETWEEN_SYLLABLES = /[가-힣](?=[가-힣])|\w(?=[가-힣])/g;
+
 export function AppText({
   variant = "body",
   tone = "text",
   level,
   style,
+  children,
   ...props
 }: Props): ReactNode {
   const { type } = useTheme();
@@ -38,7 +42,11 @@ export function AppText({
       {...heading}
       {...props}
       style={[type[variant], tones[tone], style]}
-    />
+    >
+      {Platform.OS === "android" && typeof children === "string" && !props.selectable
+        ? children.replace(BETWEEN_SYLLABLES, "$&\u2060")
+        : children}
+    </Text>
   );
 }
 

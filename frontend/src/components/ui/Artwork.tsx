@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { artUrl } from "../../api/addresses";
 import { themedStyles } from "../../theme/theme";
 import { Icon } from "./Icon";
-import { Picture } from "./Picture";
+import { loadAhead, Picture } from "./Picture";
 
 /** Rises each time that the server is reached. Pictures that failed then try again. */
 export const ReachedServerContext = createContext(0);
@@ -20,6 +20,12 @@ export function Artwork({ path, size = 44 }: Props): ReactNode {
     return <Placeholder size={size} onRetry={() => setFailedPath(undefined)} />;
   }
   return <Picture url={artUrl(path)} size={size} onError={() => setFailedPath(path)} />;
+}
+
+/** Has these pictures ready for as long as the caller is mounted. */
+export function useArtworkAhead(paths: readonly string[]): void {
+  const isReachable = useContext(ReachedServerContext) > 0;
+  useEffect(() => (isReachable ? loadAhead(paths.map(artUrl)) : undefined), [paths, isReachable]);
 }
 
 function Placeholder({ size, onRetry }: { size: number; onRetry: () => void }): ReactNode {

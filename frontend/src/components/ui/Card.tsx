@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { themedStyles } from "../../theme/theme";
+import { raisedOn, themedStyles } from "../../theme/theme";
 
 interface Props extends ViewProps {
   /** A gradient strip along the top edge. */
@@ -18,7 +18,7 @@ export function Card({ striped, style, children, ...props }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { borderRadius: 24, overflow: "hidden", backgroundColor: colors.raised },
+  card: { borderRadius: 24, overflow: "hidden", ...raisedOn(colors) },
   strip: {
     position: "absolute",
     top: 0,

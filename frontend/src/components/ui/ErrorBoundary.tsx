@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../i18n/words";
 import { EmptyState } from "./EmptyState";
 import { Pill } from "./Pill";
 
@@ -27,7 +27,7 @@ export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
 }
 
 function CrashMessage({ onRecover }: Pick<Props, "onRecover">): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <EmptyState icon="error-outline" title={t("app.crashTitle")} hint={t("app.crashBody")}>
       <Pill main label={t("app.home")} onPress={onRecover} />

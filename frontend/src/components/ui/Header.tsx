@@ -1,32 +1,44 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWords } from "../../i18n/words";
 import { HEADER_HEIGHT, themedStyles, TOUCH_SIZE } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { SCREEN_ONLY } from "./platformProps";
 
 interface Props {
   title: string;
+  subtitle?: string;
   onBack?: () => void;
   action?: ReactNode;
-  /** A page has one banner, so a dialog's header takes no role. */
-  role?: "banner";
 }
 
-export function Header({ title, onBack, action, role }: Props): ReactNode {
-  const { t } = useTranslation();
+export function Header({ title, subtitle, onBack, action }: Props): ReactNode {
+  const { t } = useWords();
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View role={role} style={[styles.header, { paddingTop: top, minHeight: HEADER_HEIGHT + top }]}>
-      <View style={styles.slot}>
+    <View
+      role="banner"
+      style={[styles.header, { paddingTop: top, minHeight: HEADER_HEIGHT + top }]}
+    >
+      <View style={styles.slot} {...SCREEN_ONLY}>
         {onBack && <IconButton icon="arrow-back" label={t("app.back")} onPress={onBack} />}
       </View>
-      <AppText variant="heading" level={1} style={styles.title}>
-        {title}
-      </AppText>
-      <View style={styles.slot}>{action}</View>
+      <View style={styles.titles}>
+        <AppText variant="heading" level={1} style={styles.centered}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText role="status" variant="caption" tone="quiet" style={styles.centered}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.slot} {...SCREEN_ONLY}>
+        {action}
+      </View>
     </View>
   );
 }
@@ -41,5 +53,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 4px 20px ${colors.glow}`,
   },
   slot: { minWidth: TOUCH_SIZE },
-  title: { flex: 1, padding: 4, textAlign: "center" },
+  titles: { flex: 1, padding: 4 },
+  centered: { textAlign: "center" },
 }));

@@ -8,6 +8,8 @@ interface Props extends Omit<TappableProps, "children" | "onPress"> {
   label: string;
   hint?: string;
   leading?: ReactNode;
+  /** Crosses the label out. */
+  isStruck?: boolean;
   /** What stands at the end of the row. */
   children?: ReactNode;
   onPress?: () => void;
@@ -18,6 +20,7 @@ export function LabeledRow({
   label,
   hint,
   leading,
+  isStruck,
   children,
   onPress,
   ...props
@@ -27,7 +30,9 @@ export function LabeledRow({
     <>
       {leading}
       <View style={styles.words}>
-        <AppText>{label}</AppText>
+        <AppText tone={isStruck ? "quiet" : "text"} style={isStruck && styles.struck}>
+          {label}
+        </AppText>
         {Boolean(hint) && (
           <AppText variant="detail" tone="quiet">
             {hint}
@@ -59,5 +64,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  struck: { textDecorationLine: "line-through" },
   words: { flex: 1, paddingVertical: 2 },
 }));

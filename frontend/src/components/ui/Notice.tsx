@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWords } from "../../i18n/words";
 import { themedStyles } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -9,6 +9,7 @@ import { useAnnouncement } from "./useAnnouncement";
 
 export interface Action {
   label: string;
+  busy?: boolean;
   onPress: () => void;
 }
 
@@ -16,14 +17,16 @@ interface Props {
   text: string;
   hint?: string;
   action?: Action;
-  /** Worth knowing, where otherwise something is wrong. */
+  /** Nothing has failed, so it is neither red nor an alert. */
   isMild?: boolean;
   onDismiss?: () => void;
+  /** Buttons that go on a line of their own. */
+  children?: ReactNode;
 }
 
-/** A word on the present state, announced as it appears, with the way to put it right. */
-export function Notice({ text, hint, action, isMild, onDismiss }: Props): ReactNode {
-  const { t } = useTranslation();
+/** A message that stays until its cause has gone. Screen readers announce it as it appears. */
+export function Notice({ text, hint, action, isMild, onDismiss, children }: Props): ReactNode {
+  const { t } = useWords();
   const styles = useStyles();
   useAnnouncement(text);
   return (
@@ -40,6 +43,7 @@ export function Notice({ text, hint, action, isMild, onDismiss }: Props): ReactN
       {onDismiss && (
         <IconButton icon="close" tone="quiet" label={t("app.dismiss")} onPress={onDismiss} />
       )}
+      {Boolean(children) && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -59,4 +63,11 @@ const useStyles = themedStyles((colors) => ({
   lines: { flexBasis: "100%" },
   mild: { borderColor: colors.secondary },
   words: { flexGrow: 1, flexBasis: 180, gap: 2, padding: 8 },
+  buttons: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 4,
+    marginTop: -6,
+  },
 }));

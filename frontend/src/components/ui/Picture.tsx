@@ -11,7 +11,7 @@ export function Picture({ url, size, onError }: PictureProps): ReactNode {
   return (
     <Image
       source={url}
-      // Without these, an SVG is parsed on every draw, and the last one lingers beside a new name.
+      // Without these, a picture is decoded on every draw, and the last lingers beside a new name.
       cachePolicy="memory-disk"
       recyclingKey={url}
       accessible={false}
@@ -19,4 +19,10 @@ export function Picture({ url, size, onError }: PictureProps): ReactNode {
       onError={onError}
     />
   );
+}
+
+/** Fetches pictures before they are shown. Returns how to let go of them. */
+export function loadAhead(urls: string[]): () => void {
+  void Image.prefetch(urls, "memory-disk");
+  return () => undefined;
 }

@@ -1,16 +1,5 @@
-import type { ReactNode, SyntheticEvent } from "react";
+import type { ReactNode } from "react";
 import type { PictureProps } from "./Picture";
-
-const MAX_HELD = 300;
-
-/** A browser drops a picture that no element uses, and would fetch and parse it again. */
-const held = new Map<string, HTMLImageElement>();
-
-function hold({ currentTarget: { src } }: SyntheticEvent<HTMLImageElement>): void {
-  if (held.has(src)) return;
-  if (held.size >= MAX_HELD) held.clear();
-  held.set(src, Object.assign(new Image(), { src }));
-}
 
 /** The key stops a browser from showing the last picture beside a new name while it loads. */
 export function Picture({ url, size, onError }: PictureProps): ReactNode {
@@ -22,8 +11,13 @@ export function Picture({ url, size, onError }: PictureProps): ReactNode {
       width={size}
       height={size}
       draggable={false}
-      onLoad={hold}
       onError={onError}
     />
   );
+}
+
+/** A browser drops a picture that no element uses, so these are held until they are let go. */
+export function loadAhead(urls: string[]): () => void {
+  const held = urls.map((src) => Object.assign(new Image(), { fetchPriority: "low", src }));
+  return () => held.splice(0);
 }

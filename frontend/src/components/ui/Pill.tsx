@@ -4,14 +4,14 @@ import { themedStyles, useTheme } from "../../theme/theme";
 import { AppText } from "./AppText";
 import { Tappable, type TappableProps } from "./Tappable";
 
-interface Props extends TappableProps {
+export interface PillProps extends TappableProps {
   label: string;
   /** The one action that a screen or dialog is for. */
   main?: boolean;
   busy?: boolean;
 }
 
-export function Pill({ label, main, busy, style, ...props }: Props): ReactNode {
+export function Pill({ label, main, busy, style, ...props }: PillProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const tone = main ? "onFill" : "text";

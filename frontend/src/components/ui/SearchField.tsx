@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWords } from "../../i18n/words";
 import { CENTERED, GUTTER } from "../../theme/theme";
 import { Field } from "./Field";
 import { Icon } from "./Icon";
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SearchField({ label, query, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.frame}>
       <Field

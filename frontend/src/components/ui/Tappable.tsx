@@ -1,10 +1,11 @@
-import { type ReactNode, useId } from "react";
+import { type ReactNode, type Ref, useId } from "react";
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type ViewInstance,
   type ViewStyle,
 } from "react-native";
 import { TOUCH_SIZE } from "../../theme/theme";
@@ -16,6 +17,7 @@ export interface TappableProps extends Omit<PressableProps, "style" | "onPress">
   pressedStyle?: ViewStyle;
   /** Says which control this is, where one view may stand for another from tap to tap. */
   controlId?: string;
+  ref?: Ref<ViewInstance>;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed. */

@@ -1,26 +1,21 @@
-import type { MapDescription, MapTile } from "@randomizer/engine";
+import type { Game, MapDescription, MapTile } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "../../components/ui/AppText";
+import { Sheet, SheetBody } from "../../components/ui/Sheet";
+import { useWords } from "../../i18n/words";
 import { space, tileColors, type TileKind } from "./colors";
-import { frameAround, pathsOf } from "./geometry";
-import { ShipMark, TileNumber, TopMark } from "./marks";
-import { PLANET_TYPES, PlanetLayer } from "./PlanetLayer";
-import { tilesOf } from "./StarMap";
+import { frameAround, pathOf, tilesOf } from "./geometry";
+import { PLANET_TYPES } from "./lettering";
+import { Numbers, Planets, Ship, TopArrows } from "./marks";
 
 const ORIGIN = { x: 0, y: 0 };
 const ONE_HEX = "-11 -11 22 22";
 
-export function Legend({
-  map,
-  nameOf,
-}: {
-  map: MapDescription;
-  nameOf: (id: string) => string;
-}): ReactNode {
-  const { t } = useTranslation();
+export function Legend({ game, map }: { game: Game; map: MapDescription }): ReactNode {
+  const words = useWords();
+  const { t } = words;
   const { sectors, deepSpace, interspaces } = map;
   const planets = tilesOf(map).flatMap((tile) => tile.planets);
   const outlined = [...sectors, ...deepSpace]
@@ -29,79 +24,80 @@ export function Legend({
     .sort();
   const hasBlank = interspaces.some((tile) => !tile.shipId && tile.planets.length === 0);
 
+  function tileEntry(kind: TileKind, [tile]: MapTile[], label: string): ReactNode {
+    if (!tile) return null;
+    const { x, y, width, height } = frameAround([tile], map.tilt);
+    return (
+      <Entry label={label} viewBox={`${x} ${y} ${width} ${height}`}>
+        <Path d={pathOf([tile], "ground", map.tilt)} fill={tileColors[kind].fill} />
+        <Path
+          d={pathOf([tile], "edge", map.tilt)}
+          fill="none"
+          stroke={tileColors[kind].rim}
+          strokeWidth={width / 24}
+        />
+      </Entry>
+    );
+  }
+
   return (
-    <View testID="legend" style={styles.legend}>
-      <TileEntry kind="sector" tile={sectors[0]} label={t("map.kind.sector")} />
-      <TileEntry kind="deepSpace" tile={deepSpace[0]} label={t("map.kind.deepSpace")} />
-      <TileEntry
-        kind="interspace"
-        tile={interspaces[0]}
-        label={t(hasBlank ? "map.interspacesWithBlank" : "map.kind.interspace")}
-      />
-      <Entry label={t("map.top")}>
-        <TopMark {...ORIGIN} rotation={0} />
-      </Entry>
-      <Entry label={t("map.solid")}>
-        <TileNumber {...ORIGIN} number="01" isOutlined={false} />
-      </Entry>
-      {outlined[0] && (
-        <Entry label={`${t("map.outlined")}: ${outlined.join(", ")}`}>
-          <TileNumber {...ORIGIN} number={outlined[0]} isOutlined />
-        </Entry>
-      )}
-      <View style={styles.lineBreak} />
-      {PLANET_TYPES.filter((type) => planets.some((planet) => planet.type === type)).map((type) => (
-        <Entry key={type} label={t(`map.planet.${type}`)}>
-          <PlanetLayer type={type} centers={[ORIGIN]} />
-        </Entry>
-      ))}
-      {interspaces.map(
-        ({ shipId }) =>
-          shipId && (
-            <Entry key={shipId} label={nameOf(shipId)}>
-              <ShipMark {...ORIGIN} shipId={shipId} />
+    <Sheet title={t("map.legend")}>
+      <SheetBody>
+        <View testID="legend" style={styles.entries}>
+          {tileEntry("sector", sectors, t("map.kind.sector"))}
+          {tileEntry("deepSpace", deepSpace, t("map.kind.deepSpace"))}
+          {tileEntry(
+            "interspace",
+            interspaces,
+            t(hasBlank ? "map.interspacesWithBlank" : "map.kind.interspace")
+          )}
+          <Entry label={t("map.top")}>
+            <TopArrows arrows={[{ ...ORIGIN, degrees: 0 }]} />
+          </Entry>
+          <Entry label={t("map.solid")}>
+            <Numbers tiles={[{ ...ORIGIN, number: "01" }]} isOutlined={false} />
+          </Entry>
+          {outlined[0] && (
+            <Entry label={`${t("map.outlined")}: ${outlined.join(", ")}`}>
+              <Numbers tiles={[{ ...ORIGIN, number: outlined[0] }]} isOutlined />
             </Entry>
-          )
-      )}
-    </View>
+          )}
+        </View>
+        <View style={styles.entries}>
+          {PLANET_TYPES.filter((type) => planets.some((planet) => planet.type === type)).map(
+            (type) => (
+              <Entry key={type} label={t(`map.planet.${type}`)}>
+                <Planets type={type} centers={[ORIGIN]} />
+              </Entry>
+            )
+          )}
+          {interspaces.map(
+            ({ shipId }) =>
+              shipId && (
+                <Entry key={shipId} label={words.nameOfId(game, shipId)}>
+                  <Ship shipId={shipId} center={ORIGIN} />
+                </Entry>
+              )
+          )}
+        </View>
+      </SheetBody>
+    </Sheet>
   );
 }
 
-function TileEntry({
-  kind,
-  tile,
-  label,
-}: {
-  kind: TileKind;
-  tile?: MapTile;
-  label: string;
-}): ReactNode {
-  if (!tile) return null;
-  const { x, y, width, height } = frameAround([tile]);
-  const { cells, edge } = pathsOf(tile.hexes);
-  return (
-    <Entry label={label} viewBox={`${x} ${y} ${width} ${height}`}>
-      <Path d={cells} fill={tileColors[kind].fill} />
-      <Path d={edge} fill="none" stroke={tileColors[kind].rim} strokeWidth={width / 24} />
-    </Entry>
-  );
-}
-
-function Entry({
-  label,
-  viewBox = ONE_HEX,
-  children,
-}: {
+interface EntryProps {
   label: string;
   viewBox?: string;
   children: ReactNode;
-}): ReactNode {
+}
+
+function Entry({ label, viewBox = ONE_HEX, children }: EntryProps): ReactNode {
   return (
     <View style={styles.entry}>
       <Svg aria-hidden width={28} height={28} style={styles.mark} viewBox={viewBox}>
         {children}
       </Svg>
-      <AppText variant="caption" style={styles.label}>
+      <AppText variant="small" style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -109,9 +105,15 @@ function Entry({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 4, paddingBottom: 8 },
-  lineBreak: { width: "100%" },
-  entry: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 6 },
+  entries: { flexDirection: "row", flexWrap: "wrap", rowGap: 6, paddingBottom: 4 },
+  entry: {
+    minWidth: "50%",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingRight: 8,
+  },
   // On the map's own ground, or a light theme would make solid look outlined.
   mark: { flexShrink: 0, borderRadius: 6, backgroundColor: space.void },
   label: { flexShrink: 1 },

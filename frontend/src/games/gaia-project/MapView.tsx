@@ -1,118 +1,175 @@
 import {
+  type Change,
   describeMap,
   findClashes,
-  isTurnedByHand,
+  type Game,
+  MAP_KEY,
   resetRotations,
   rotateSector,
+  type Setup,
 } from "@randomizer/engine";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../components/ui/AppText";
 import { IconButton } from "../../components/ui/IconButton";
-import { Notice } from "../../components/ui/Notice";
+import { useOverlay } from "../../components/ui/Overlay";
+import { SCREEN_ONLY } from "../../components/ui/platformProps";
 import { TextButton } from "../../components/ui/TextButton";
-import { useCatalogueWords } from "../../i18n/words";
+import { useWords } from "../../i18n/words";
 import { GUTTER } from "../../theme/theme";
-import type { MapViewProps } from "..";
 import { space } from "./colors";
-import { centerOf, frameAround } from "./geometry";
+import { frameAround, pathOf, tilesOf } from "./geometry";
 import { Legend } from "./Legend";
-import { MapBuilder } from "./MapBuilder";
-import { ClashMark } from "./marks";
-import { SectorButtons, sectorTargets } from "./SectorButtons";
-import { StarMap, tilesOf } from "./StarMap";
+import { CAPTION_HEIGHT, MapCaption } from "./MapCaption";
+import { degreesOf, describeClashes } from "./mapWords";
+import { Outline } from "./marks";
+import { SectorButtons } from "./SectorButtons";
+import { StarMap } from "./StarMap";
+import { TileTarget } from "./TileTarget";
 
+export type HandEdit = <T extends Setup>(setup: T) => T;
+
+/** Below this, planets' letters cannot be read. */
+const LEAST_HEIGHT = 190;
+
+interface Props {
+  game: Game;
+  setup: Setup;
+  width: number;
+  /** What the last edit changed. */
+  changes: readonly Change[];
+  /** Leads the map's own controls. */
+  action: ReactNode;
+  /** Both are absent where the result is read-only. */
+  onEdit?: (edit: HandEdit) => void;
+  onRedraw?: () => void;
+}
+
+/** The map with its controls. It fills the height that its parent leaves. */
 export function MapView({
   game,
   setup,
   width,
-  maxHeight,
+  changes,
+  action,
   onEdit,
   onRedraw,
-}: MapViewProps): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
-  const [isLegendOpen, setIsLegendOpen] = useState(false);
-  const [isEnlarged, setIsEnlarged] = useState(false);
+}: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { open } = useOverlay();
   const map = describeMap(setup);
   const clashes = findClashes(setup);
-  const frame = frameAround(tilesOf(map));
-  const scale = Math.min(width / frame.width, maxHeight / frame.height);
-  const isTurned = isTurnedByHand(setup);
+  const frame = frameAround(tilesOf(map), map.tilt);
+  const [height, setHeight] = useState(Infinity);
+  const [lastTapped, setLastTapped] = useState<number>();
 
-  const nameOf = (id: string): string =>
-    words.name(game.components.find((piece) => piece.id === id) ?? { name: id, nameKo: "" });
-  const onTurn = onEdit && ((position: number) => onEdit((now) => rotateSector(now, position)));
-  const clashLines = clashes.map(({ planetType, positions }) => {
-    const [first, second] = positions.map((position) => map.sectors[position]?.number);
-    return t("map.clash", { planet: t(`map.planet.${planetType}`), first, second });
-  });
+  const drawn = resetRotations(setup).mapLayout;
+  const turned = map.sectors.filter(
+    ({ position, rotation }) => rotation !== drawn?.[position]?.rotation
+  );
+  const justTurned = turned.find(({ position }) => position === lastTapped);
+  const hint = justTurned
+    ? t("map.justTurned", { number: justTurned.number, degrees: degreesOf(justTurned, map) })
+    : t(turned.length > 0 ? "map.turnedHint" : "map.tapHint");
+
+  const changedIds = changes.filter(({ key }) => key === MAP_KEY).map(({ id }) => id);
+  const changedTiles = changedIds.includes(undefined)
+    ? tilesOf(map)
+    : [
+        ...map.deepSpace.filter(({ id }) => changedIds.includes(id)),
+        ...map.interspaces.filter(({ shipId }) => shipId && changedIds.includes(shipId)),
+      ];
+
+  const onTurn =
+    onEdit &&
+    ((position: number): void => {
+      setLastTapped(position);
+      onEdit((now) => rotateSector(now, position));
+    });
 
   return (
-    <View>
+    <>
       <View testID="map" role="group" aria-label={t("map.title")} style={styles.sky}>
-        <View style={{ width: frame.width * scale, height: frame.height * scale }}>
-          <StarMap map={map} frame={frame}>
-            {clashes
-              .flatMap(({ hexes }) => hexes)
-              .map((hex, index) => (
-                <ClashMark key={index} {...centerOf(hex)} />
+        <View
+          style={styles.drawing}
+          // The height matters only where it makes the map narrower than its pane.
+          onLayout={({ nativeEvent: { layout } }) =>
+            setHeight(
+              layout.height / layout.width < frame.height / frame.width ? layout.height : Infinity
+            )
+          }
+        >
+          <StarMap map={map} frame={frame} clashes={clashes}>
+            <Outline testID="turned" edges={pathOf(turned, "edge", map.tilt)} color={space.top} />
+            <Outline
+              testID="changed"
+              edges={pathOf(changedTiles, "edge", map.tilt)}
+              color={space.changed}
+            />
+            {onTurn &&
+              map.sectors.map((sector) => (
+                <TileTarget
+                  key={sector.position}
+                  index={sector.position}
+                  ground={pathOf([sector], "ground", map.tilt)}
+                  onTap={onTurn}
+                />
               ))}
-            {onTurn && sectorTargets(map.sectors, onTurn)}
           </StarMap>
           <SectorButtons
-            sectors={map.sectors}
+            game={game}
+            map={map}
             frame={frame}
-            scale={scale}
-            nameOf={nameOf}
+            scale={Math.min(width / frame.width, height / frame.height)}
             onTurn={onTurn}
           />
         </View>
+        <MapCaption hint={onEdit && hint} clashes={describeClashes(clashes, map, words)} />
       </View>
-      {/* All below the map, so that it stays still under a tapping finger. */}
-      <View style={styles.below}>
-        <View style={styles.tools}>
-          <TextButton
-            icon="fullscreen"
-            label={t("map.enlarge")}
-            onPress={() => setIsEnlarged(true)}
+      <View style={styles.tools} {...SCREEN_ONLY}>
+        {action}
+        <View style={styles.spacer} />
+        <TextButton
+          label={t("map.legend")}
+          onPress={() => open(<Legend game={game} map={map} />)}
+        />
+        {onEdit && (
+          <IconButton
+            icon="restart-alt"
+            tone="primary"
+            label={t("map.reset")}
+            disabled={turned.length === 0}
+            onPress={() => onEdit(resetRotations)}
           />
-          <TextButton
-            icon={isLegendOpen ? "expand-less" : "expand-more"}
-            label={t("map.legend")}
-            aria-expanded={isLegendOpen}
-            onPress={() => setIsLegendOpen(!isLegendOpen)}
+        )}
+        {onRedraw && (
+          <IconButton
+            icon="refresh"
+            tone="primary"
+            label={t("redraw.named", { name: t("map.title") })}
+            onPress={onRedraw}
           />
-          <View style={styles.spacer} />
-          {onEdit && isTurned && (
-            <TextButton label={t("map.reset")} onPress={() => onEdit(resetRotations)} />
-          )}
-          {onEdit && !isTurned && (
-            <AppText variant="caption" tone="quiet">
-              {t("map.tapHint")}
-            </AppText>
-          )}
-          {onRedraw && (
-            <IconButton
-              icon="refresh"
-              tone="primary"
-              label={t("redraw.named", { name: t("map.title") })}
-              onPress={onRedraw}
-            />
-          )}
-        </View>
-        {clashLines.length > 0 && <Notice text={clashLines.join("\n")} />}
-        {isLegendOpen && <Legend map={map} nameOf={nameOf} />}
+        )}
       </View>
-      {isEnlarged && <MapBuilder map={map} nameOf={nameOf} onClose={() => setIsEnlarged(false)} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { alignItems: "center", backgroundColor: space.void, userSelect: "none" },
-  below: { gap: 4, paddingHorizontal: GUTTER },
-  tools: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", marginHorizontal: -10 },
+  sky: {
+    flexGrow: 1,
+    paddingBottom: CAPTION_HEIGHT,
+    backgroundColor: space.void,
+    userSelect: "none",
+  },
+  drawing: { flexGrow: 1, minHeight: LEAST_HEIGHT },
+  tools: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingTop: 2,
+    paddingLeft: GUTTER - 8,
+    paddingRight: GUTTER - 10,
+  },
   spacer: { flexGrow: 1 },
 });

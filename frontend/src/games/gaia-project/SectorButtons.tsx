@@ -1,85 +1,56 @@
-import type { PlacedSector } from "@randomizer/engine";
+import type { Game, MapDescription } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { type GestureResponderEvent, Platform, View, type ViewStyle } from "react-native";
-import { Path } from "react-native-svg";
-import { isStrayTap } from "../../components/ui/strayTaps";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Tappable } from "../../components/ui/Tappable";
-import { centerOf, type Frame, HEX_RADIUS, pathsOf } from "./geometry";
-
-/** The largest square that stays inside a sector. */
-const SIDE = 5.2 * HEX_RADIUS;
-
-type OnTurn = (position: number) => void;
-
-function controlIdOf(position: number): string {
-  return `sector-${position}`;
-}
-
-/** Takes taps right up to a sector's edge. On phones a group cannot let taps through, so it goes last. */
-export function SectorTarget({
-  position,
-  cells,
-  onTurn,
-}: {
-  position: number;
-  cells: string;
-  onTurn: OnTurn;
-}): ReactNode {
-  const onTap = (event: GestureResponderEvent): void => {
-    if (!isStrayTap(controlIdOf(position), event)) onTurn(position);
-  };
-  // On the web, `onPress` would hand responder props to a DOM node that does not know them.
-  const handler: object =
-    Platform.OS === "web" ? { onClick: onTap, onPress: null } : { onPress: onTap };
-  return <Path testID={`target-${position}`} d={cells} fill="black" fillOpacity={0} {...handler} />;
-}
-
-export function sectorTargets(sectors: readonly PlacedSector[], onTurn: OnTurn): ReactNode {
-  return sectors.map(({ position, hexes }) => (
-    <SectorTarget key={position} position={position} cells={pathsOf(hexes).cells} onTurn={onTurn} />
-  ));
-}
+import { useWords } from "../../i18n/words";
+import { TOUCH_SIZE } from "../../theme/theme";
+import { centerOf, type Frame } from "./geometry";
+import { degreesOf } from "./mapWords";
+import { controlIdOf } from "./TileTarget";
 
 interface Props {
-  sectors: readonly PlacedSector[];
+  game: Game;
+  map: MapDescription;
   frame: Frame;
   /** Points on screen to one of the drawing's units. */
   scale: number;
-  nameOf: (id: string) => string;
-  onTurn?: OnTurn;
+  onTurn?: (position: number) => void;
 }
 
 /** Invisible buttons over the drawing, which keyboards and screen readers can reach. */
-export function SectorButtons({ sectors, frame, scale, nameOf, onTurn }: Props): ReactNode {
-  const { t } = useTranslation();
-  return sectors.map(({ id, position, rotation, numberHex }) => {
-    const { x, y } = centerOf(numberHex);
-    return (
-      <SectorButton
-        key={position}
-        position={position}
-        label={t("map.sector", {
-          name: nameOf(id),
-          position: position + 1,
-          degrees: rotation * 60,
-        })}
-        left={(x - SIDE / 2 - frame.x) * scale}
-        top={(y - SIDE / 2 - frame.y) * scale}
-        size={SIDE * scale}
-        onTurn={onTurn}
-      />
-    );
-  });
+export function SectorButtons({ game, map, frame, scale, onTurn }: Props): ReactNode {
+  const words = useWords();
+  return (
+    <View style={styles.middle}>
+      {map.sectors.map((sector) => {
+        const { id, position, numberHex } = sector;
+        const { x, y } = centerOf(numberHex, map.tilt);
+        const name = words.nameOfId(game, id);
+        return (
+          <SectorButton
+            key={position}
+            position={position}
+            label={words.t("map.sector", {
+              name,
+              position: position + 1,
+              degrees: degreesOf(sector, map),
+            })}
+            left={(x - frame.x - frame.width / 2) * scale - TOUCH_SIZE / 2}
+            top={(y - frame.y - frame.height / 2) * scale - TOUCH_SIZE / 2}
+            onTurn={onTurn}
+          />
+        );
+      })}
+    </View>
+  );
 }
 
-interface ButtonProps extends Record<"position" | "left" | "top" | "size", number> {
+interface ButtonProps extends Record<"position" | "left" | "top", number>, Pick<Props, "onTurn"> {
   label: string;
-  onTurn?: OnTurn;
 }
 
-function SectorButton({ position, label, left, top, size, onTurn }: ButtonProps): ReactNode {
-  const style: ViewStyle = { position: "absolute", left, top, width: size, height: size };
+function SectorButton({ position, label, left, top, onTurn }: ButtonProps): ReactNode {
+  const style: ViewStyle[] = [styles.button, { left, top }];
   const id = controlIdOf(position);
   return onTurn ? (
     <Tappable
@@ -93,3 +64,14 @@ function SectorButton({ position, label, left, top, size, onTurn }: ButtonProps)
     <View testID={id} accessible role="img" aria-label={label} style={style} />
   );
 }
+
+const styles = StyleSheet.create({
+  // The drawing is centred in its parent, so the buttons are placed from there.
+  middle: { position: "absolute", left: "50%", top: "50%" },
+  button: {
+    position: "absolute",
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    borderRadius: TOUCH_SIZE / 2,
+  },
+});

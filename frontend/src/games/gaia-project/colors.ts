@@ -1,6 +1,6 @@
 import type { PlanetType } from "@randomizer/engine";
 
-// Colours of physical pieces. They are the same in both themes, as they are on the table.
+// Colours of physical components. They are the same in both themes, as they are on the table.
 
 const DARK = "#0b0d1a";
 const LIGHT = "#ffffff";
@@ -16,6 +16,8 @@ export const space = {
   number: LIGHT,
   top: "#8ff5ff",
   clash: "#ff5c56",
+  changed: "#d674ff",
+  caption: "#b4bad6",
   veil: `${DARK}c4`,
 };
 
@@ -41,9 +43,9 @@ export const planetColors: Record<PlanetType, Marker> = {
   protoplanet: { fill: "#3fd9d0", ink: DARK },
 };
 
-export const shipMarkers: Record<string, Marker & { letters: string }> = {
-  twilight: { fill: "#7440b8", ink: LIGHT, letters: "Tw" },
-  rebellion: { fill: "#7a4e2a", ink: LIGHT, letters: "Re" },
-  "tf-mars": { fill: "#eef2f6", ink: DARK, letters: "TF" },
-  eclipse: { fill: "#f2c531", ink: DARK, letters: "Ec" },
+export const shipColors: Record<string, Marker> = {
+  twilight: { fill: "#7440b8", ink: LIGHT },
+  rebellion: { fill: "#7a4e2a", ink: LIGHT },
+  "tf-mars": { fill: "#eef2f6", ink: DARK },
+  eclipse: { fill: "#f2c531", ink: DARK },
 };

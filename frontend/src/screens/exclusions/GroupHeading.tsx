@@ -1,70 +1,59 @@
-import type { Excludable, Game } from "@randomizer/engine";
+import type { Game } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/ui/AppText";
 import { Icon } from "../../components/ui/Icon";
 import { Tappable } from "../../components/ui/Tappable";
 import { TextButton } from "../../components/ui/TextButton";
+import { useWords } from "../../i18n/words";
 import { setExcluded } from "../../store/choices";
 import { themedStyles } from "../../theme/theme";
 
 interface Props {
   game: Game;
   title: string;
-  pieces: readonly Excludable[];
-  excluded: ReadonlySet<string>;
+  ids: readonly string[];
+  /** Both count copies, as a shortage does. */
+  total: number;
+  left: number;
   isOpen: boolean;
   onToggle: () => void;
 }
 
-/** Folds a group and counts it. Open, it also checks or clears all that it lists. */
+/** Folds a group and counts it. Open, it also excludes or includes all that it lists. */
 export function GroupHeading({
   game,
   title,
-  pieces,
-  excluded,
+  ids,
+  total,
+  left,
   isOpen,
   onToggle,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
-  const count = (some: readonly Excludable[]): number =>
-    some.reduce((sum, { copies }) => sum + copies, 0);
-  const [total, left] = [
-    count(pieces),
-    count(pieces.filter(({ component }) => !excluded.has(component.id))),
-  ];
-  const setAll = (areExcluded: boolean): void =>
-    setExcluded(
-      game,
-      pieces.map(({ component }) => component.id),
-      areExcluded
-    );
-
+  const bulkButton = (label: string, areExcluded: boolean): ReactNode => (
+    <TextButton
+      label={label}
+      aria-label={`${label}: ${title}`}
+      onPress={() => setExcluded(game, ids, areExcluded)}
+    />
+  );
   return (
     <View style={styles.heading}>
       <Tappable testID="group" aria-expanded={isOpen} onPress={onToggle} style={styles.fold}>
         <Icon name={isOpen ? "expand-less" : "expand-more"} tone="quiet" />
         <View style={styles.words}>
           <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption" tone={left < total ? "primary" : "quiet"}>
+          <AppText variant="caption" tone={left < total ? "error" : "quiet"}>
             {t("exclusions.left", { left, total })}
           </AppText>
         </View>
       </Tappable>
       {isOpen && (
         <View style={styles.shortcuts}>
-          <TextButton
-            label={t("setup.all")}
-            aria-label={t("exclusions.all", { title })}
-            onPress={() => setAll(true)}
-          />
-          <TextButton
-            label={t("setup.none")}
-            aria-label={t("exclusions.none", { title })}
-            onPress={() => setAll(false)}
-          />
+          {bulkButton(t("exclusions.excludeAll"), true)}
+          {bulkButton(t("exclusions.includeAll"), false)}
         </View>
       )}
     </View>
@@ -89,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 8,
     paddingLeft: 12,
   },
-  words: { flexShrink: 1 },
-  shortcuts: { flexDirection: "row", marginLeft: "auto" },
+  // Its width must not follow the count, or the buttons could wrap under a finger.
+  words: { flexShrink: 1, minWidth: 120 },
+  shortcuts: { flexDirection: "row", flexWrap: "wrap", marginLeft: "auto" },
 }));

@@ -1,8 +1,14 @@
-import { expansionsInPlay, type Expansion, type Game } from "@randomizer/engine";
+import {
+  expansionsInPlay,
+  type Expansion,
+  type Game,
+  playerRange,
+  type SetupSettings,
+} from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogueWords } from "../../i18n/words";
+import { useWords } from "../../i18n/words";
+import { setExpansions } from "../../store/choices";
 import { themedStyles } from "../../theme/theme";
 import { Icon } from "../../components/ui/Icon";
 import { LabeledRow } from "../../components/ui/LabeledRow";
@@ -13,35 +19,39 @@ const MAX_UNFOLDED = 5;
 
 interface Props {
   game: Game;
-  enabledIds: readonly string[];
-  onChange: (ids: string[], areOn: boolean) => void;
+  settings: SetupSettings;
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
 }
 
-/** A switch for each box. A long list folds away, and has All and None. */
-export function ExpansionList({
-  game,
-  enabledIds,
-  onChange,
-  isOpen,
-  onOpenChange,
-}: Props): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
+/** A switch for each expansion. A long list folds away, and has All and None. */
+export function ExpansionList({ game, settings, isOpen, onOpenChange }: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
   const styles = useStyles();
   const { expansions } = game;
+  const { enabledExpansionIds: enabledIds, playerCount } = settings;
+  const { max, limitedBy } = playerRange(game, enabledIds);
+  const onChange = (ids: string[], areOn: boolean): void => setExpansions(game, ids, areOn);
   const isOn = ({ id }: Expansion): boolean => enabledIds.includes(id);
 
   const switchFor = (expansion: Expansion): ReactNode => {
     const missing = expansions.find(
       (other) => other.id === expansion.requiresExpansionId && !isOn(other)
     );
+    const hints = [
+      words.detail(expansion),
+      missing && t("setup.expansionNeeds", { expansion: words.name(missing) }),
+      // Under its own switch, the line moves nothing that the finger is on.
+      limitedBy === expansion &&
+        playerCount === max &&
+        t("setup.playersLimited", { max, expansion: words.name(expansion) }),
+    ];
     return (
       <SwitchRow
         key={expansion.id}
         label={words.name(expansion)}
-        hint={missing && t("setup.expansionNeeds", { expansion: words.name(missing) })}
+        hint={hints.filter(Boolean).join("\n")}
         isOn={isOn(expansion)}
         isIdle={missing !== undefined}
         onToggle={() => onChange([expansion.id], !isOn(expansion))}

@@ -1,12 +1,11 @@
 import { type Game, optionsInPlay, type SetupSettings } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWords } from "../../i18n/words";
 import { AppText } from "../../components/ui/AppText";
 import { Icon } from "../../components/ui/Icon";
 import { LabeledRow } from "../../components/ui/LabeledRow";
 import { Segmented } from "../../components/ui/Segmented";
-import { useCatalogueWords } from "../../i18n/words";
 import { setOption } from "../../store/choices";
 import { GUTTER, themedStyles } from "../../theme/theme";
 
@@ -19,8 +18,8 @@ interface Props {
 
 /** The options that apply, folded under one row. */
 export function OptionList({ game, settings, isOpen, onOpenChange }: Props): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
+  const words = useWords();
+  const { t } = words;
   const styles = useStyles();
   const options = optionsInPlay(game, settings);
   if (options.length === 0) return null;
@@ -53,6 +52,11 @@ export function OptionList({ game, settings, isOpen, onOpenChange }: Props): Rea
                 selected={value}
                 onSelect={({ id }) => setOption(game, option.id, id)}
               />
+              {Boolean(value.detail) && (
+                <AppText variant="caption" tone="quiet">
+                  {words.detail(value)}
+                </AppText>
+              )}
             </View>
           ))}
         </View>

@@ -1,73 +1,107 @@
-import { type Game, handsOf, type SetupResult } from "@randomizer/engine";
+import { type Game, mainPicksOf } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../components/ui/Icon";
-import { LabeledRow } from "../../components/ui/LabeledRow";
+import { GrowingList } from "../../components/list/GrowingList";
+import { AppText } from "../../components/ui/AppText";
+import { useOverlay } from "../../components/ui/Overlay";
 import { Sheet } from "../../components/ui/Sheet";
-import { type CatalogueWords, useCatalogueWords } from "../../i18n/words";
-import { RECENT_DRAWS } from "../../store/history/gameHistory";
-import { useRecord } from "../../store/history/historyStore";
-import { GUTTER } from "../../theme/theme";
-
-const MAX_PICKS = 5;
+import { Tappable } from "../../components/ui/Tappable";
+import { useWords } from "../../i18n/words";
+import { PlayedButton } from "../../shell/PlayedButton";
+import { recentDrawsOf, type SetupResult } from "../../store/history/gameHistory";
+import { useHistory } from "../../store/history/historyStore";
+import { showRecent } from "../../store/results";
+import { GUTTER, themedStyles } from "../../theme/theme";
 
 interface Props {
   game: Game;
-  onPick: (result: SetupResult) => void;
-  onClose: () => void;
+  onShown: () => void;
 }
 
-export function RecentDraws({ game, onPick, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
-  const { draws, currentId } = useRecord(game.id, (record) => record);
-  const time = new Intl.DateTimeFormat(words.language, {
+export function RecentDraws({ game, onShown }: Props): ReactNode {
+  const { t, language } = useWords();
+  const { close } = useOverlay();
+  const history = useHistory(game.id, (all) => all);
+  const time = new Intl.DateTimeFormat(language, {
     month: "short",
     day: "numeric",
     hour: "numeric",
     minute: "2-digit",
   });
+
+  function show(draw: SetupResult): void {
+    close();
+    showRecent(game.id, draw);
+    onShown();
+  }
+
+  const rows = recentDrawsOf(history).map((draw) => ({
+    key: draw.id,
+    node: (
+      <RecentDraw
+        game={game}
+        draw={draw}
+        time={time}
+        isCurrent={draw.id === history.currentId}
+        onShow={show}
+      />
+    ),
+  }));
   return (
-    <Sheet title={t("recent.title")} onClose={onClose}>
-      <View style={styles.rows}>
-        {draws
-          .slice(-RECENT_DRAWS)
-          .reverse()
-          .map((draw) => (
-            <LabeledRow
-              key={draw.id}
-              testID="recent-draw"
-              aria-current={draw.id === currentId}
-              label={`${time.format(new Date(draw.createdAt))} · ${t("setup.playerCount", { count: draw.settings.playerCount })}`}
-              hint={mainPicksOf(game, draw, words).join(", ")}
-              onPress={() => onPick(draw)}
-            >
-              {draw.id === currentId && <Icon name="check" tone="primary" />}
-            </LabeledRow>
-          ))}
-      </View>
+    <Sheet
+      title={t("recent.title")}
+      subtitle={history.isShortened ? t("recent.shortened") : undefined}
+    >
+      <GrowingList rows={rows} firstCount={9} />
     </Sheet>
   );
 }
 
-/** The pieces of the first step with printed names: the seats' if they have any, else the table's. */
-function mainPicksOf(
-  { terms, components }: Game,
-  draw: SetupResult,
-  words: CatalogueWords
-): string[] {
-  const hands = handsOf(draw);
-  const named = hands.filter(({ type }) => !terms[type]?.unnamed);
-  const key = (named.find(({ seat }) => seat) ?? named.at(-1) ?? hands[0])?.key;
-  const ids = hands
-    .flatMap((hand) => (hand.key === key ? hand.componentIds : []))
-    .slice(0, MAX_PICKS);
-  return ids.map((id) =>
-    words.name(components.find((piece) => piece.id === id) ?? { name: id, nameKo: "" })
+interface DrawProps {
+  game: Game;
+  draw: SetupResult;
+  time: Intl.DateTimeFormat;
+  isCurrent: boolean;
+  onShow: (draw: SetupResult) => void;
+}
+
+function RecentDraw({ game, draw, time, isCurrent, onShow }: DrawProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const styles = useStyles();
+  const picks = mainPicksOf(game, draw).map((id) => words.nameOfId(game, id));
+  const facts = [
+    time.format(new Date(draw.createdAt)),
+    t("setup.playerCount", { count: draw.settings.playerCount }),
+    ...(isCurrent ? [t("recent.current")] : []),
+  ];
+  return (
+    <View style={styles.row}>
+      <Tappable
+        testID="recent-draw"
+        aria-current={isCurrent}
+        onPress={() => onShow(draw)}
+        style={styles.draw}
+      >
+        <AppText variant="tag" tone={isCurrent ? "primary" : "quiet"}>
+          {facts.join(" · ")}
+        </AppText>
+        <AppText variant="detail">
+          {picks.join(", ") || t("result.seed", { seed: draw.seed })}
+        </AppText>
+      </Tappable>
+      <PlayedButton game={game} setup={draw} isCompact />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -GUTTER },
-});
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: 8,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+  },
+  draw: { flex: 1, gap: 2, paddingVertical: 10, paddingLeft: GUTTER },
+}));

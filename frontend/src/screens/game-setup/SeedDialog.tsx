@@ -1,11 +1,11 @@
 import { explainShortages, type Game } from "@randomizer/engine";
-import { type ReactNode, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import type { TextInputInstance } from "react-native";
+import { type ReactNode, useState } from "react";
 import { Dialog } from "../../components/ui/Dialog";
 import { Field } from "../../components/ui/Field";
 import { Notice } from "../../components/ui/Notice";
+import { useOverlay } from "../../components/ui/Overlay";
 import { Pill } from "../../components/ui/Pill";
+import { useWords } from "../../i18n/words";
 import { Shortages } from "../../shell/Shortages";
 import { useSettings } from "../../store/choices";
 import { parseSeed } from "../../utils/seeds";
@@ -16,47 +16,50 @@ interface Props {
   game: Game;
   /** What was typed when the dialog last closed without a draw. */
   keptText: string;
-  onDraw: (game: Game, seed: number) => void;
-  onClose: (textToKeep: string) => void;
+  onKeep: (text: string) => void;
+  /** Returns whether it drew. */
+  onDraw: (game: Game, seed: number) => boolean;
 }
 
 /** Stays open until its seed has been drawn. */
-export function SeedDialog({ game, keptText, onDraw, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+export function SeedDialog({ game, keptText, onKeep, onDraw }: Props): ReactNode {
+  const { t } = useWords();
+  const { close } = useOverlay();
   const [text, setText] = useState(keptText);
   const [refusedText, setRefusedText] = useState<string>();
-  const field = useRef<TextInputInstance>(null);
   const fresh = useFreshGame(game.id);
   const shortages = explainShortages(game, useSettings(game));
-  const close = (): void => onClose(text);
+
+  function type(typed: string): void {
+    setText(typed);
+    onKeep(typed);
+  }
 
   function submit(): void {
     const seed = parseSeed(text);
     if (seed === undefined) return setRefusedText(text);
-    void fresh.run((current) => onDraw(current, seed));
+    void fresh.run((current) => {
+      if (!onDraw(current, seed)) return;
+      onKeep("");
+      close();
+    });
   }
 
   return (
-    // On Android, `autoFocus` comes before the dialog has a window, and brings no keyboard.
-    <Dialog
-      title={t("seed.use")}
-      body={t("seed.help")}
-      onClose={close}
-      onShow={() => field.current?.focus()}
-    >
+    <Dialog title={t("seed.use")} body={t("seed.help")}>
       <Field
-        ref={field}
+        autoFocus
         label={t("seed.label")}
         inputMode="numeric"
         value={text}
-        onChangeText={setText}
+        onChangeText={type}
         onSubmitEditing={submit}
       />
+      <Pill main busy={fresh.isWaiting} label={t("seed.draw")} onPress={submit} />
+      <Pill label={t("app.cancel")} onPress={close} />
       {text === refusedText && <Notice text={t("problem.badSeed")} />}
       <OfflineNotice fresh={fresh} />
       <Shortages game={game} shortages={shortages} />
-      <Pill main busy={fresh.isWaiting} label={t("seed.draw")} onPress={submit} />
-      <Pill label={t("app.cancel")} onPress={close} />
     </Dialog>
   );
 }

@@ -1,8 +1,8 @@
 import { explainShortages, type Game, type Shortage } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionBar } from "../../components/ui/ActionBar";
+import { useWords } from "../../i18n/words";
+import { Footer } from "../../shell/Footer";
 import { Pill } from "../../components/ui/Pill";
 import { Shortages } from "../../shell/Shortages";
 import { UndoButton } from "../../shell/UndoButton";
@@ -15,14 +15,20 @@ interface Props {
   game: Game;
   fresh: FreshGame;
   onRandomize: () => void;
-  /** While the boxes are unfolded, a shortage of theirs needs no link to them. */
-  areBoxesOpen: boolean;
-  onMend: (shortage: Shortage) => void;
+  /** While the expansions are unfolded, a shortage of theirs needs no link to them. */
+  areExpansionsOpen: boolean;
+  onShowCause: (shortage: Shortage) => void;
 }
 
 /** Undo, Randomize and Share, under whatever stands in the way of a draw. */
-export function SetupActions({ game, fresh, onRandomize, areBoxesOpen, onMend }: Props): ReactNode {
-  const { t } = useTranslation();
+export function SetupActions({
+  game,
+  fresh,
+  onRandomize,
+  areExpansionsOpen,
+  onShowCause,
+}: Props): ReactNode {
+  const { t } = useWords();
   const shortages = explainShortages(game, useSettings(game));
   const notices = (fresh.isRefused || shortages.length > 0) && (
     <>
@@ -30,12 +36,14 @@ export function SetupActions({ game, fresh, onRandomize, areBoxesOpen, onMend }:
       <Shortages
         game={game}
         shortages={shortages}
-        onMend={areBoxesOpen && shortages[0]?.cause === "boxes" ? undefined : onMend}
+        onShowCause={
+          areExpansionsOpen && shortages[0]?.cause === "expansions" ? undefined : onShowCause
+        }
       />
     </>
   );
   return (
-    <ActionBar notices={notices}>
+    <Footer notices={notices}>
       <UndoButton gameId={game.id} />
       <Pill
         main
@@ -45,7 +53,7 @@ export function SetupActions({ game, fresh, onRandomize, areBoxesOpen, onMend }:
         style={styles.randomize}
       />
       <ShareButton game={game} />
-    </ActionBar>
+    </Footer>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { Game } from "@randomizer/engine";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { fetchOrJoin, gameIn, useCatalogueStore } from "../../store/catalogueStore";
+import { fetchForTap, gameIn, useCatalogueStore } from "../../store/catalogueStore";
 
 export interface FreshGame {
   /** Runs `action` once a fetch has succeeded, unless the host has moved on by then. */
   run: (action: (game: Game) => void) => Promise<void>;
-  /** Drops the action that waits, and the word that one was refused. */
+  /** Drops the action that waits, and any refusal. */
   cancel: () => void;
   isWaiting: boolean;
   /** An action was refused for want of a fresh catalogue, and there still is none. */
@@ -31,7 +31,7 @@ export function useFreshGame(gameId: string): FreshGame {
       const request = {};
       waiting.current = request;
       setWait("waiting");
-      const succeeded = await fetchOrJoin();
+      const succeeded = await fetchForTap();
       if (waiting.current !== request) return;
       setWait("over");
       if (!succeeded) return;

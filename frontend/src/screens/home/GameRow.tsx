@@ -1,8 +1,7 @@
-import { canDraw, type Game } from "@randomizer/engine";
-import { type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { canDraw, type Listing } from "@randomizer/engine";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useCatalogueWords } from "../../i18n/words";
+import { useWords } from "../../i18n/words";
 import { AppText } from "../../components/ui/AppText";
 import { Artwork } from "../../components/ui/Artwork";
 import { Card } from "../../components/ui/Card";
@@ -12,14 +11,14 @@ import { toast } from "../../store/messages";
 import { favorite, setPreference } from "../../store/preferences";
 
 interface Props {
-  game: Game;
+  game: Listing;
   isFavorite: boolean;
   onOpen: (gameId: string) => void;
 }
 
-export function GameRow({ game, isFavorite, onOpen }: Props): ReactNode {
-  const { t } = useTranslation();
-  const title = useCatalogueWords().title(game);
+export const GameRow = memo(function GameRow({ game, isFavorite, onOpen }: Props) {
+  const { t } = useWords();
+  const title = useWords().title(game);
   const { id, minPlayers: min, maxPlayers: max } = game;
   const players =
     min === max ? t("setup.playerCount", { count: min }) : t("home.playerRange", { min, max });
@@ -44,7 +43,7 @@ export function GameRow({ game, isFavorite, onOpen }: Props): ReactNode {
       <FavoriteButton title={title} isFavorite={isFavorite} onToggle={toggleFavorite} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginTop: 12, flexDirection: "row", paddingRight: 8 },

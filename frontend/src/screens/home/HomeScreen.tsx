@@ -1,20 +1,21 @@
-import { findToken, isIntactToken } from "@randomizer/engine";
-import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { GameList } from "./GameList";
+import { isIntactToken } from "@randomizer/engine";
+import { type ReactNode, useRef, useState } from "react";
+import { useWords } from "../../i18n/words";
+import type { ListHandle } from "../../components/list/GrowingList";
+import { GameList, LIST_TOP } from "./GameList";
 import { SearchField } from "../../components/ui/SearchField";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { IconButton } from "../../components/ui/IconButton";
 import { Pill } from "../../components/ui/Pill";
-import { useCatalogueWords } from "../../i18n/words";
-import type { ScreenProps } from "../../navigation/routes";
+import type { Link, ScreenProps } from "../../navigation/routes";
 import { useCatalogueStore } from "../../store/catalogueStore";
+import { findLink } from "../../utils/findLink";
 import { searchGames } from "../../utils/search";
 import { NoCatalogue } from "../../shell/NoCatalogue";
 import { Screen } from "../../shell/Screen";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const hasGames = useCatalogueStore(({ games }) => games.length > 0);
   const settings = (
     <IconButton
@@ -31,32 +32,36 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
 }
 
 function Catalogue({ navigation }: Pick<ScreenProps<"Home">, "navigation">): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
+  const words = useWords();
+  const { t } = words;
   const games = useCatalogueStore((state) => state.games);
   const [query, setQuery] = useState("");
+  const list = useRef<ListHandle>(null);
 
   const { compare } = new Intl.Collator(words.language, { numeric: true });
-  const sorted = [...games].sort((a, b) => compare(words.title(a), words.title(b)));
+  const sorted = games
+    .map(({ listing }) => listing)
+    .sort((a, b) => compare(words.title(a), words.title(b)));
   const openGame = (gameId: string): void => navigation.navigate("GameSetup", { gameId });
 
-  function openLink(token: string): void {
+  function openLink(link: Link): void {
     setQuery("");
-    navigation.navigate("SharedSetup", { token });
+    navigation.navigate("SharedSetup", link);
   }
 
   // A whole link opens as soon as it is pasted. A damaged one may still be being typed.
   function search(text: string): void {
-    const token = findToken(text);
-    if (token && isIntactToken(token)) openLink(token);
-    else setQuery(text);
+    const link = findLink(text);
+    if (link && isIntactToken(link.token)) return openLink(link);
+    setQuery(text);
+    list.current?.restartAt(LIST_TOP);
   }
 
   const matches = searchGames(sorted, query);
-  const damagedToken = findToken(query);
-  const nothingFound = damagedToken ? (
+  const damagedLink = findLink(query);
+  const nothingFound = damagedLink ? (
     <EmptyState icon="link" title={t("home.linkFound")}>
-      <Pill main label={t("home.openLink")} onPress={() => openLink(damagedToken)} />
+      <Pill main label={t("home.openLink")} onPress={() => openLink(damagedLink)} />
     </EmptyState>
   ) : (
     <EmptyState icon="search-off" title={t("home.noMatch")} hint={t("home.noMatchHint")} />
@@ -65,7 +70,11 @@ function Catalogue({ navigation }: Pick<ScreenProps<"Home">, "navigation">): Rea
   return (
     <>
       <SearchField label={t("home.search")} query={query} onChange={search} />
-      {matches.length > 0 ? <GameList games={matches} onOpen={openGame} /> : nothingFound}
+      {matches.length > 0 ? (
+        <GameList ref={list} games={matches} onOpen={openGame} />
+      ) : (
+        nothingFound
+      )}
     </>
   );
 }

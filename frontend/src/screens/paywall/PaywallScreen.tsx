@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useWords } from "../../i18n/words";
 import { AppText } from "../../components/ui/AppText";
 import { Card } from "../../components/ui/Card";
 import { Icon } from "../../components/ui/Icon";
@@ -10,6 +10,7 @@ import { Pill } from "../../components/ui/Pill";
 import { StoreLinks } from "../../shell/StoreLinks";
 import { SubscriptionStatus } from "../../shell/SubscriptionStatus";
 import type { ScreenProps } from "../../navigation/routes";
+import { Footer } from "../../shell/Footer";
 import { Screen } from "../../shell/Screen";
 import { useBilling } from "../../shell/useBilling";
 import type { Offer } from "../../services/billing";
@@ -18,7 +19,7 @@ import { useEntry } from "../../store/storage/entries";
 import { fetchOffer, useBillingStore } from "../../store/subscription";
 
 export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isBusy, isTestMode } = useBillingStore();
   const status = useEntry(entitlement);
   const { buy, restore, failure } = useBilling();
@@ -27,8 +28,19 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactNode
     if (offer === "loading") fetchOffer().then(setOffer, () => setOffer("failed"));
   }, [offer]);
 
+  const notices = (offer === "failed" || failure) && (
+    <>
+      {offer === "failed" && (
+        <Notice
+          text={t("billing.noOffer")}
+          action={{ label: t("app.retry"), onPress: () => setOffer("loading") }}
+        />
+      )}
+      {failure && <Notice text={failure} />}
+    </>
+  );
   return (
-    <Screen title={t("billing.title")}>
+    <Screen title={t("billing.title")} hasFooter>
       <Page>
         <Card striped style={styles.offer}>
           <Icon name="do-not-disturb-on" tone="primary" size={48} />
@@ -49,29 +61,31 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactNode
           )}
           {status.adFree && <SubscriptionStatus {...status} />}
         </Card>
-        {offer === "failed" && (
-          <Notice
-            text={t("billing.noOffer")}
-            action={{ label: t("app.retry"), onPress: () => setOffer("loading") }}
-          />
-        )}
-        {failure && <Notice text={failure} />}
-        <Pill
-          main
-          label={t("billing.subscribe")}
-          busy={isBusy}
-          disabled={status.adFree || typeof offer === "string"}
-          onPress={buy}
-        />
-        <Pill label={t("billing.restore")} onPress={restore} />
-        <Pill label={t("app.close")} onPress={navigation.goBack} />
         <StoreLinks />
       </Page>
+      <Footer notices={notices}>
+        <View style={styles.buttons}>
+          <Pill
+            main
+            label={t("billing.subscribe")}
+            busy={isBusy}
+            disabled={status.adFree || typeof offer === "string"}
+            onPress={buy}
+          />
+          <View style={styles.others}>
+            <Pill label={t("billing.restore")} onPress={restore} style={styles.other} />
+            <Pill label={t("app.close")} onPress={navigation.goBack} style={styles.other} />
+          </View>
+        </View>
+      </Footer>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   offer: { alignItems: "center", gap: 12, padding: 24 },
+  buttons: { flex: 1, gap: 10 },
+  others: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+  other: { flexGrow: 1 },
   line: { alignSelf: "stretch", textAlign: "center" },
 });

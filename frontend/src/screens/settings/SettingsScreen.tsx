@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../i18n/words";
 import { AppText } from "../../components/ui/AppText";
 import { Notice } from "../../components/ui/Notice";
 import { Page } from "../../components/ui/Page";
@@ -8,6 +8,7 @@ import { Segmented } from "../../components/ui/Segmented";
 import { StoreLinks } from "../../shell/StoreLinks";
 import { SubscriptionStatus } from "../../shell/SubscriptionStatus";
 import type { ScreenProps } from "../../navigation/routes";
+import { Footer } from "../../shell/Footer";
 import { Screen } from "../../shell/Screen";
 import { useBilling } from "../../shell/useBilling";
 import {
@@ -23,14 +24,14 @@ import { SettingsGroup } from "./SettingsGroup";
 import { TestControls } from "./test-controls";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const chosenLanguage = useEntry(language);
   const chosenTheme = useEntry(theme);
   const status = useEntry(entitlement);
   const { restore, failure } = useBilling();
 
   return (
-    <Screen title={t("settings.title")}>
+    <Screen title={t("settings.title")} hasFooter>
       <Page>
         <SettingsGroup title={t("settings.language")}>
           <Segmented
@@ -60,7 +61,6 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
             />
           )}
           <Pill label={t("billing.restorePurchases")} onPress={restore} />
-          {failure && <Notice text={failure} />}
           <StoreLinks />
         </SettingsGroup>
         <SettingsGroup title={t("settings.about")}>
@@ -71,6 +71,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
         </SettingsGroup>
         {TestControls && <TestControls />}
       </Page>
+      <Footer notices={failure && <Notice text={failure} />} />
     </Screen>
   );
 }

@@ -1,67 +1,62 @@
 import {
+  differencesFromChoices,
+  encodeShare,
   type Game,
-  settingsFor,
-  settingsInEffect,
   type Setup,
   type SetupSettings,
 } from "@randomizer/engine";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import type { ViewStyle } from "react-native";
+import type { ReactNode } from "react";
 import { ConfirmDialog } from "../../components/ui/ConfirmDialog";
-import { Pill } from "../../components/ui/Pill";
-import { useCatalogueWords } from "../../i18n/words";
+import { useOverlay } from "../../components/ui/Overlay";
+import { Pill, type PillProps } from "../../components/ui/Pill";
+import { describeDifference } from "../../i18n/describeSettings";
+import { useWords } from "../../i18n/words";
 import type { Navigation } from "../../navigation/routes";
-import { currentOf } from "../../store/history/gameHistory";
-import { recordOf } from "../../store/history/historyStore";
-import { adoptLink } from "../../store/results";
+import { historyOf } from "../../store/history/historyStore";
+import { adoptLink, resultOf } from "../../store/results";
 
-interface Props {
+interface Props extends Pick<PillProps, "main" | "style"> {
   game: Game;
   settings: SetupSettings;
   /** Absent for a link whose setup cannot be shown: then only its settings are taken. */
   setup?: Setup;
-  style?: ViewStyle;
+  names?: string[];
 }
 
-export function OpenInSetupButton({ game, settings, setup, style }: Props): ReactNode {
-  const { t } = useTranslation();
-  const title = useCatalogueWords().title(game);
+export function OpenInSetupButton({ game, settings, setup, names, ...pill }: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
   const navigation = useNavigation<Navigation>();
-  const [question, setQuestion] = useState<"share.replaceResult" | "share.replaceSettings">();
+  const overlay = useOverlay();
 
   function open(): void {
-    adoptLink(game, settings, setup);
+    adoptLink(game, settings, setup, names);
     navigation.reset({
       routes: [{ name: "Home" }, { name: "GameSetup", params: { gameId: game.id } }],
     });
   }
 
   function askOrOpen(): void {
-    const record = recordOf(game.id);
-    const own = settingsInEffect(game, settingsFor(game, record.choices));
-    const losesChoices =
-      settings.enabledExpansionIds.some((id) => !own.enabledExpansionIds.includes(id)) ||
-      own.excludedComponentIds.some((id) => !settings.excludedComponentIds.includes(id)) ||
-      Object.entries(own.options ?? {}).some(([id, value]) => settings.options?.[id] !== value);
-    if (setup && currentOf(record)) setQuestion("share.replaceResult");
-    else if (losesChoices) setQuestion("share.replaceSettings");
-    else open();
+    const own = resultOf(game.id);
+    const replacesResult = setup && own && encodeShare(own) !== encodeShare(setup);
+    const changes = [
+      ...(replacesResult ? [t("share.replacesResult")] : []),
+      ...differencesFromChoices(game, historyOf(game.id).choices, settings).map((difference) =>
+        describeDifference(difference, game, words)
+      ),
+    ];
+    if (changes.length === 0) return open();
+    overlay.open(
+      <ConfirmDialog
+        title={t("share.replaceTitle")}
+        body={t("share.replaceBody", { title: words.title(game) })}
+        changes={changes}
+        confirmLabel={t("share.replace")}
+        onConfirm={open}
+      />
+    );
   }
 
-  return (
-    <>
-      <Pill main label={t("share.open")} onPress={askOrOpen} style={style} />
-      {question && (
-        <ConfirmDialog
-          title={t("share.replaceTitle")}
-          body={t(question, { title })}
-          confirmLabel={t("share.replace")}
-          onConfirm={open}
-          onClose={() => setQuestion(undefined)}
-        />
-      )}
-    </>
-  );
+  return <Pill {...pill} label={t("share.open")} onPress={askOrOpen} />;
 }

@@ -1,68 +1,76 @@
-import { type Game, type OpenedShare, openShare } from "@randomizer/engine";
-import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
+import type { Game, Setup } from "@randomizer/engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/ui/AppText";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { Pill } from "../../components/ui/Pill";
-import { useCatalogueWords } from "../../i18n/words";
-import type { Navigation, ScreenProps } from "../../navigation/routes";
-import { fetchOrJoin, refetchCatalogue, useCatalogueStore } from "../../store/catalogueStore";
+import { useWords } from "../../i18n/words";
+import type { ScreenProps } from "../../navigation/routes";
+import { Footer } from "../../shell/Footer";
+import { ReadOnlyResult } from "../../shell/ReadOnlyResult";
 import { Screen } from "../../shell/Screen";
+import { useSharedSetup } from "../../shell/useSharedSetup";
+import { GUTTER } from "../../theme/theme";
+import { LinkRefusal } from "./LinkRefusal";
 import { OpenInSetupButton } from "./OpenInSetupButton";
-import { SharedResult } from "./SharedResult";
 
-type Refusal = Extract<OpenedShare, { ok: false }>;
+export function SharedSetupScreen({ route, navigation }: ScreenProps<"SharedSetup">): ReactNode {
+  const { t } = useWords();
+  const { token, names } = route.params;
+  const { opened, game } = useSharedSetup(token) ?? {};
 
-/** The refusals that a newer catalogue could lift. */
-const DATA_REFUSALS: Refusal["reason"][] = [
-  "unknownGame",
-  "olderData",
-  "newerData",
-  "drawsDifferently",
-];
-
-export function SharedSetupScreen({ route }: ScreenProps<"SharedSetup">): ReactNode {
-  const { t } = useTranslation();
-  const { token } = route.params;
-  const games = useCatalogueStore((state) => state.games);
-  const opened = openShare(token, games);
-  const gameId = opened.ok ? opened.setup.gameId : opened.settings?.gameId;
-  const game = games.find(({ id }) => id === gameId);
-
+  if (!opened?.ok || !game) {
+    return (
+      <Screen title={t("share.title")}>
+        {opened?.ok === false ? (
+          <LinkRefusal key={token} refusal={opened} game={game} />
+        ) : (
+          <EmptyState title={t("app.loading")} />
+        )}
+      </Screen>
+    );
+  }
+  const { setup } = opened;
   return (
-    <Screen title={t("share.title")}>
-      {opened.ok ? (
-        game && <SharedResult key={token} game={game} setup={opened.setup} />
-      ) : (
-        <LinkRefusal key={token} refusal={opened} game={game} />
-      )}
+    <Screen title={t("share.title")} hasFooter>
+      <ReadOnlyResult
+        key={token}
+        game={game}
+        setup={{ ...setup, names }}
+        heading={<LinkHeading game={game} setup={setup} />}
+        onLayOut={() => navigation.navigate("SharedWalk", route.params)}
+      />
+      <Footer>
+        <OpenInSetupButton
+          main
+          game={game}
+          settings={setup.settings}
+          setup={setup}
+          names={names}
+          style={styles.open}
+        />
+      </Footer>
     </Screen>
   );
 }
 
-function LinkRefusal({ refusal, game }: { refusal: Refusal; game?: Game }): ReactNode {
-  const { t } = useTranslation();
-  const words = useCatalogueWords();
-  const navigation = useNavigation<Navigation>();
-  const isOffline = useCatalogueStore((state) => state.isOffline);
-  const dependsOnData = DATA_REFUSALS.includes(refusal.reason);
-  const [hasRefetched, setHasRefetched] = useState(false);
-  useEffect(() => {
-    if (dependsOnData) void fetchOrJoin().then(() => setHasRefetched(true));
-  }, [dependsOnData]);
-
-  if (dependsOnData && !hasRefetched) return <EmptyState title={t("app.loading")} />;
-  const reason = refusal.reason === "unknownGame" && isOffline ? "noCatalogue" : refusal.reason;
-  const canRetry = reason === "noCatalogue" || reason === "newerData";
+function LinkHeading({ game, setup }: { game: Game; setup: Setup }): ReactNode {
+  const words = useWords();
+  const excluded = setup.settings.excludedComponentIds.map((id) => words.nameOfId(game, id));
   return (
-    <EmptyState
-      icon="link-off"
-      title={t(`share.error.${reason}.title`)}
-      hint={t(`share.error.${reason}.hint`, { title: game && words.title(game) })}
-    >
-      {game && refusal.settings && <OpenInSetupButton game={game} settings={refusal.settings} />}
-      {canRetry && <Pill main={!game} label={t("app.retry")} onPress={refetchCatalogue} />}
-      <Pill label={t("app.home")} onPress={() => navigation.popTo("Home")} />
-    </EmptyState>
+    <View style={styles.heading}>
+      <AppText variant="title" level={2}>
+        {words.title(game)}
+      </AppText>
+      {excluded.length > 0 && (
+        <AppText variant="small" tone="quiet">
+          {words.t("share.excludedList", { names: excluded.join(" · ") })}
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingTop: 12, paddingHorizontal: GUTTER },
+  open: { flex: 1 },
+});

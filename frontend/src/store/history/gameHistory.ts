@@ -1,46 +1,60 @@
-import {
-  type Choices,
-  choicesSchema,
-  DEFAULT_CHOICES,
-  resultSchema,
-  type SetupResult,
-} from "@randomizer/engine";
-import * as v from "valibot";
+import { type Choices, encodeShare, type Setup } from "@randomizer/engine";
+import isEqual from "lodash/isEqual";
 
 export const RECENT_DRAWS = 20;
 export const UNDO_DEPTH = 30;
 
-const CHANGE_KINDS = [
+export interface SetupResult extends Setup {
+  id: string;
+  createdAt: string;
+  /** By seat. They change no draw. */
+  names?: string[];
+}
+
+/** The kinds that edit the current result in place, and whose changes are marked. */
+export const EDIT_KINDS = ["redraw", "choose", "update"] as const;
+
+export const STEP_KINDS = [
+  ...EDIT_KINDS,
   "draw",
-  "redraw",
   "handEdit",
   "link",
   "recent",
   "settings",
   "players",
-  "boxes",
+  "expansions",
   "options",
   "exclusions",
+  "played",
 ] as const;
 
 /** What Undo needs to take one change back. Each field is as it was before. */
-const changeSchema = v.object({
-  id: v.string(),
-  kind: v.picklist(CHANGE_KINDS),
-  currentId: v.nullable(v.string()),
-  choices: v.optional(choicesSchema),
-  /** The fields of the current draw that the change edited. */
-  edited: v.optional(v.partial(resultSchema)),
-});
+export interface UndoStep {
+  id: string;
+  kind: (typeof STEP_KINDS)[number];
+  currentId: string | null;
+  choices?: Choices;
+  edited?: ResultBefore;
+}
 
-export type Change = v.InferOutput<typeof changeSchema>;
+/** How the current result differed. Its edits only ever grow, so their number is enough. */
+interface ResultBefore {
+  fields: Partial<SetupResult>;
+  absent: string[];
+  editCount?: number;
+}
 
-/** All that a host has chosen and drawn for one game. Lists run from oldest to newest. */
-export interface GameRecord {
+/** All that a host has chosen and drawn for one game. */
+export interface GameHistory {
+  /** In milliseconds. */
+  usedAt: number;
   choices: Choices;
+  /** By last use, the latest last. */
   draws: SetupResult[];
   currentId: string | null;
-  changes: Change[];
+  undoSteps: UndoStep[];
+  /** Draws were dropped to save room. */
+  isShortened: boolean;
 }
 
 /** What a change sets. A result with a new id joins the draws, and any result becomes current. */
@@ -49,95 +63,110 @@ export interface Update {
   result?: SetupResult;
 }
 
-const storedSchema = v.object({
-  choices: v.fallback(choicesSchema, DEFAULT_CHOICES),
-  draws: v.fallback(v.array(v.unknown()), []),
-  currentId: v.fallback(v.nullable(v.string()), null),
-  changes: v.fallback(v.array(changeSchema), []),
-});
-
-/** Each field and each draw stands or falls by itself. Format 1 had two entries and one result. */
-export function readRecord(json: unknown, oldChoices?: unknown, oldResult?: unknown): GameRecord {
-  const { id: currentId } = Object(oldResult) as { id?: unknown };
-  const source =
-    json instanceof Object ? json : { choices: oldChoices, draws: [oldResult], currentId };
-  const stored = v.parse(storedSchema, { ...source });
-  const draws = stored.draws.flatMap((draw) => {
-    const parsed = v.safeParse(resultSchema, draw);
-    return parsed.success ? parsed.output : [];
-  });
-  return { ...stored, draws };
-}
-
-export function currentOf({ draws, currentId }: GameRecord): SetupResult | undefined {
+export function currentOf({ draws, currentId }: GameHistory): SetupResult | undefined {
   return draws.find(({ id }) => id === currentId);
 }
 
-export function withChange(
-  record: GameRecord,
-  stamp: Pick<Change, "id" | "kind">,
-  { choices = record.choices, result = currentOf(record) }: Update
-): GameRecord {
-  const current = currentOf(record);
-  const hasNewChoices = JSON.stringify(choices) !== JSON.stringify(record.choices);
-  const edited = current && result?.id === current.id ? fieldsBefore(current, result) : undefined;
-  const isSame = !hasNewChoices && !edited && result?.id === current?.id;
-  // Opening a link always counts, since the screen must then say whose result it shows.
-  if (isSame && stamp.kind !== "link") return record;
+/** The last step, if it edited the current result. */
+export function lastEditOf({ undoSteps }: GameHistory): UndoStep | undefined {
+  const last = undoSteps.at(-1);
+  return EDIT_KINDS.some((kind) => kind === last?.kind) ? last : undefined;
+}
 
-  const change: Change = {
+function isSameSetup(a: Setup, b: Setup): boolean {
+  return a.seed === b.seed && encodeShare(a) === encodeShare(b);
+}
+
+/** The latest first, and each setup once. */
+export function recentDrawsOf({ draws }: GameHistory): SetupResult[] {
+  return draws
+    .filter((draw, index) => !draws.slice(index + 1).some((later) => isSameSetup(draw, later)))
+    .slice(-RECENT_DRAWS)
+    .reverse();
+}
+
+export function withChange(
+  history: GameHistory,
+  stamp: Pick<UndoStep, "id" | "kind">,
+  { choices = history.choices, result: given = currentOf(history) }: Update
+): GameHistory {
+  const current = currentOf(history);
+  const isNew = given && !history.draws.some(({ id }) => id === given.id);
+  const twin = isNew ? history.draws.find((draw) => isSameSetup(draw, given)) : undefined;
+  const result = twin ? { ...twin, names: given?.names ?? twin.names } : given;
+
+  const hasNewChoices = choices !== history.choices;
+  const edited = current && result?.id === current.id ? resultBefore(current, result) : undefined;
+  if (!hasNewChoices && !edited && result?.id === current?.id) return history;
+
+  const step: UndoStep = {
     ...stamp,
-    currentId: record.currentId,
-    ...(hasNewChoices && { choices: record.choices }),
+    currentId: history.currentId,
+    ...(hasNewChoices && { choices: history.choices }),
     ...(edited && { edited }),
   };
-  const isKnown = record.draws.some(({ id }) => id === result?.id);
-  return withoutStaleDraws({
-    choices: hasNewChoices ? choices : record.choices,
-    draws:
-      result && !isKnown
-        ? [...record.draws, result]
-        : record.draws.map((draw) => (edited && draw.id === result?.id ? result : draw)),
-    currentId: result?.id ?? null,
-    changes: [...record.changes, change].slice(-UNDO_DEPTH),
-  });
+  const undoSteps = [...history.undoSteps, step].slice(-UNDO_DEPTH);
+  return withCurrent({ ...history, choices, undoSteps }, result);
 }
 
 /** Takes back the last change, unless another tab has made one since. A draw stays in the list. */
-export function withoutChange(record: GameRecord, changeId: string): GameRecord {
-  const change = record.changes.at(-1);
-  if (change?.id !== changeId) return record;
-  const { currentId, choices = record.choices, edited } = change;
-  return withoutStaleDraws({
-    choices,
-    draws: record.draws.map((draw) =>
-      edited && draw.id === currentId ? { ...draw, ...edited } : draw
-    ),
-    currentId,
-    changes: record.changes.slice(0, -1),
-  });
+export function withoutChange(history: GameHistory, stepId: string): GameHistory {
+  const step = history.undoSteps.at(-1);
+  if (step?.id !== stepId) return history;
+  const { currentId, choices = history.choices } = step;
+  const result = currentOf({ ...history, currentId });
+  const undoSteps = history.undoSteps.slice(0, -1);
+  return withCurrent({ ...history, choices, undoSteps }, result && undone(result, step));
 }
 
-/** Keeps only the choices and the current draw. */
-export function withoutHistory(record: GameRecord): GameRecord {
-  const draws = record.draws.filter(({ id }) => id === record.currentId);
-  const isBare = draws.length === record.draws.length && record.changes.length === 0;
-  return isBare ? record : { ...record, draws, changes: [] };
+/** A result as it was before a step. */
+export function undone(result: SetupResult, { edited }: UndoStep): SetupResult {
+  if (!edited) return result;
+  const { fields, absent, editCount } = edited;
+  const kept = Object.entries(result).filter(([name]) => !absent.includes(name));
+  const edits = result.edits && { edits: result.edits.slice(0, editCount) };
+  return { ...(Object.fromEntries(kept) as SetupResult), ...fields, ...edits };
 }
 
-/** An older draw stays while it is current, or while Undo can lead back to it. */
-function withoutStaleDraws(record: GameRecord): GameRecord {
-  const needed = [record, ...record.changes].map(({ currentId }) => currentId);
-  const firstRecent = record.draws.length - RECENT_DRAWS;
-  const draws = record.draws.filter(({ id }, index) => index >= firstRecent || needed.includes(id));
-  return { ...record, draws };
+/** Relabels the current result. That is no step of its own, and Undo leaves it. */
+export function withNames(history: GameHistory, names: string[]): GameHistory {
+  const current = currentOf(history);
+  return current ? withCurrent(history, { ...current, names }) : history;
 }
 
-function fieldsBefore(before: SetupResult, after: SetupResult): Change["edited"] {
-  const now = new Map(Object.entries(after));
-  const fields = Object.entries(before).filter(
-    ([name, value]) =>
-      value !== now.get(name) && JSON.stringify(value) !== JSON.stringify(now.get(name))
+export function withoutUndo(history: GameHistory): GameHistory {
+  return withCurrent({ ...history, undoSteps: [] }, currentOf(history));
+}
+
+export function withoutOlderDraws(history: GameHistory): GameHistory {
+  const draws = history.draws.filter(({ id }) => id === history.currentId);
+  return draws.length === history.draws.length ? history : { ...history, draws, isShortened: true };
+}
+
+/** Using a draw renews its place. One past the recent ones stays while Undo can lead back to it. */
+function withCurrent(history: GameHistory, result?: SetupResult): GameHistory {
+  const others = history.draws.filter(({ id }) => id !== result?.id);
+  const all = result ? [...others, result] : others;
+  const needed = history.undoSteps.map(({ currentId }) => currentId);
+  const firstRecent = all.length - RECENT_DRAWS;
+  return {
+    ...history,
+    draws: all.filter(({ id }, index) => index >= firstRecent || needed.includes(id)),
+    currentId: result?.id ?? null,
+    isShortened: history.isShortened && firstRecent < 0,
+  };
+}
+
+function resultBefore(before: SetupResult, after: SetupResult): ResultBefore | undefined {
+  const changed = (Object.keys({ ...before, ...after }) as (keyof SetupResult)[]).filter(
+    (name) => !isEqual(before[name], after[name])
   );
-  return fields.length > 0 ? Object.fromEntries(fields) : undefined;
+  if (changed.length === 0) return undefined;
+  const names = changed.filter((name) => name !== "edits");
+  const present = names.filter((name) => before[name] !== undefined);
+  return {
+    fields: Object.fromEntries(present.map((name) => [name, before[name]])),
+    absent: names.filter((name) => !present.includes(name)),
+    editCount: before.edits?.length,
+  };
 }

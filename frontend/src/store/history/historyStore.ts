@@ -1,40 +1,37 @@
-import * as v from "valibot";
-import { parseJson } from "../../utils/parseJson";
 import { edit, type Entry, storedTexts, useStorage, valueOf } from "../storage/entries";
 import {
-  type Change,
-  type GameRecord,
-  readRecord,
+  type GameHistory,
+  type UndoStep,
   type Update,
   withChange,
   withoutChange,
-  withoutHistory,
+  withoutOlderDraws,
+  withoutUndo,
 } from "./gameHistory";
+import { readHistory } from "./readHistory";
 
-const PREFIX = "2/game/";
+const PREFIX = "3/game/";
+const FORMAT_2_PREFIX = "2/game/";
 
 /** With the catalogue's cache, this keeps storage under 5 MB. Android holds 6. */
 const MAX_TOTAL_SIZE = 1_500_000;
 
-const changeIdsSchema = v.object({ changes: v.array(v.object({ id: v.string() })) });
-
-export function recordEntry(gameId: string): Entry<GameRecord> {
+export function historyEntry(gameId: string): Entry<GameHistory> {
   return {
     key: PREFIX + gameId,
-    earlierKeys: [`1/choices/${gameId}`, `1/result/${gameId}`],
-    read: readRecord,
+    earlierKeys: [FORMAT_2_PREFIX + gameId, `1/choices/${gameId}`, `1/result/${gameId}`],
+    read: readHistory,
   };
 }
 
-export function recordOf(gameId: string): GameRecord {
-  return valueOf(recordEntry(gameId));
+export function historyOf(gameId: string): GameHistory {
+  return valueOf(historyEntry(gameId));
 }
 
-export function useRecord<T>(gameId: string, select: (record: GameRecord) => T): T {
-  return useStorage(() => select(recordOf(gameId)));
+export function useHistory<T>(gameId: string, select: (history: GameHistory) => T): T {
+  return useStorage(() => select(historyOf(gameId)));
 }
 
-/** Starts with the time, so that ids sort by age. */
 export function newId(): string {
   return `${Date.now()}-${Math.random().toString(36).slice(2, 8)}`;
 }
@@ -42,39 +39,65 @@ export function newId(): string {
 /** Every change to a game's choices or draws goes through here, so Undo can take back any. */
 export function change(
   gameId: string,
-  kind: Change["kind"],
-  updateOf: (record: GameRecord) => Update
+  kind: UndoStep["kind"],
+  updateOf: (history: GameHistory) => Update
 ): void {
   const id = newId();
-  edit(recordEntry(gameId), (record) => withChange(record, { id, kind }, updateOf(record)));
+  editInUse(gameId, (history) => withChange(history, { id, kind }, updateOf(history)));
   makeRoom(gameId);
 }
 
 /** Returns what kind of change it took back. */
-export function undo(gameId: string): Change["kind"] | undefined {
-  const last = recordOf(gameId).changes.at(-1);
-  if (last) edit(recordEntry(gameId), (record) => withoutChange(record, last.id));
+export function undo(gameId: string): UndoStep["kind"] | undefined {
+  const last = historyOf(gameId).undoSteps.at(-1);
+  if (last) editInUse(gameId, (history) => withoutChange(history, last.id));
   return last?.kind;
 }
 
-/** Past the cap, the games changed longest ago give up their history. */
+function editInUse(gameId: string, update: (history: GameHistory) => GameHistory): void {
+  const usedAt = Date.now();
+  edit(historyEntry(gameId), (history) => {
+    const after = update(history);
+    return after === history ? history : { ...after, usedAt };
+  });
+}
+
+/** Past the cap, other games give up their Undo steps and then their older draws, oldest first. */
 function makeRoom(gameInUse: string): void {
-  const texts = storedTexts(PREFIX);
+  const texts = [...storedTexts(PREFIX), ...storedTexts(FORMAT_2_PREFIX)];
   let excess = texts.reduce((total, [, text]) => total + text.length, -MAX_TOTAL_SIZE);
   if (excess <= 0) return;
   const others = texts
-    .map(([gameId, text]) => ({ gameId, size: text.length, usedAt: lastChangeIn(text) }))
+    .map(([gameId, text]) => ({ gameId, size: text.length, ...glanceAt(text) }))
     .filter(({ gameId }) => gameId !== gameInUse)
     .sort((a, b) => a.usedAt - b.usedAt);
-  for (const { gameId, size } of others) {
-    if (excess <= 0) break;
-    edit(recordEntry(gameId), withoutHistory);
-    excess -= size - JSON.stringify(recordOf(gameId)).length;
-  }
+
+  const shrink = (games: typeof others, cut: (history: GameHistory) => GameHistory): void => {
+    for (const game of games) {
+      if (excess <= 0) return;
+      edit(historyEntry(game.gameId), cut);
+      const size = JSON.stringify(historyOf(game.gameId)).length;
+      excess -= game.size - size;
+      game.size = size;
+    }
+  };
+  shrink(
+    others.filter(({ hasUndo }) => hasUndo),
+    withoutUndo
+  );
+  shrink(
+    others.filter(({ hasOlderDraws }) => hasOlderDraws),
+    withoutOlderDraws
+  );
 }
 
-/** Skips the check of the draws, which for every game at once would hold up a tap. */
-function lastChangeIn(text: string): number {
-  const stored = v.safeParse(changeIdsSchema, parseJson(text));
-  return stored.success ? parseInt(stored.output.changes.at(-1)?.id ?? "0", 10) : 0;
+/** Reads the stored text as it stands, since parsing every game's would hold up a tap. */
+function glanceAt(text: string): { usedAt: number; hasUndo: boolean; hasOlderDraws: boolean } {
+  // Format 2 has no `usedAt`, but the id of its last change starts with the time.
+  const [, time] = /"usedAt":(\d+)/.exec(text) ?? /^.*"id":"(\d+)/.exec(text) ?? [];
+  return {
+    usedAt: Number(time ?? 0),
+    hasUndo: !text.includes('"undoSteps":[]'),
+    hasOlderDraws: text.indexOf('"createdAt"') !== text.lastIndexOf('"createdAt"'),
+  };
 }

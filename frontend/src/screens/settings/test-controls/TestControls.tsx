@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWords } from "../../../i18n/words";
 import { ConfirmDialog } from "../../../components/ui/ConfirmDialog";
+import { useOverlay } from "../../../components/ui/Overlay";
 import { Pill } from "../../../components/ui/Pill";
 import { SwitchRow } from "../../../components/ui/SwitchRow";
-import { useCatalogueWords } from "../../../i18n/words";
 import { aMonthFromNow } from "../../../services/local/localBilling";
 import {
   type PretendRecord,
@@ -21,10 +21,10 @@ import { strings } from "./strings";
 const SWITCHES = ["failsBilling", "cancelsPurchases", "failsAds"] as const;
 
 export function TestControls(): ReactNode {
-  const { t } = useTranslation();
-  const text = strings[useCatalogueWords().language];
+  const { t } = useWords();
+  const text = strings[useWords().language];
   const [record, setRecord] = useState<PretendRecord>();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { open } = useOverlay();
   useEffect(() => {
     readPretendStore().then(setRecord, () => setRecord(undefined));
   }, []);
@@ -43,6 +43,14 @@ export function TestControls(): ReactNode {
     await change({ isKnownToDevice: false });
   }
 
+  const question = (
+    <ConfirmDialog
+      title={text.reinstall}
+      body={text.reinstallBody}
+      confirmLabel={text.erase}
+      onConfirm={reinstall}
+    />
+  );
   return (
     <SettingsGroup title={text.title}>
       <View style={styles.switches}>
@@ -60,16 +68,7 @@ export function TestControls(): ReactNode {
         onPress={() => change({ paidUntil: aMonthFromNow(), isKnownToDevice: true })}
       />
       <Pill label={text.expire} onPress={() => change({ paidUntil: null })} />
-      <Pill label={text.reinstall} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmDialog
-          title={text.reinstall}
-          body={text.reinstallBody}
-          confirmLabel={text.erase}
-          onConfirm={reinstall}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <Pill label={text.reinstall} onPress={() => open(question)} />
     </SettingsGroup>
   );
 }

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { Fragment, type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { OverlayContext, type OverlayControls } from "../components/ui/Overlay";
+import { OUT_OF_REACH } from "../components/ui/platformProps";
+
+/** Shows a screen's sheet or dialog over it. Back closes that first, and so does leaving. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const [shown, setShown] = useState<{ key: number; overlay: ReactNode }>();
+  const [controls] = useState<OverlayControls>(() => ({
+    open: (overlay) => setShown((before) => ({ key: (before?.key ?? 0) + 1, overlay })),
+    close: () => setShown(undefined),
+  }));
+  const isOpen = shown !== undefined;
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const stopWatchingFocus = navigation.addListener("blur", controls.close);
+    const stopWatchingBack = navigation.addListener("beforeRemove", (event) => {
+      // Any other action is a swipe that iOS has already carried out, or an incoming link.
+      if (event.data.action.type !== "GO_BACK") return;
+      event.preventDefault();
+      controls.close();
+    });
+    return () => {
+      stopWatchingFocus();
+      stopWatchingBack();
+    };
+  }, [isOpen, navigation, controls]);
+
+  return (
+    <OverlayContext value={controls}>
+      <View collapsable={false} style={styles.screen} {...(isOpen && OUT_OF_REACH)}>
+        {children}
+      </View>
+      {shown && <Fragment key={shown.key}>{shown.overlay}</Fragment>}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
