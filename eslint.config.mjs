@@ -13,23 +13,38 @@ const zone = (files, ...bans) => ({
 
 const ban = (regex, message) => ({ regex, message });
 const ENGINE_ALONE = ban("^(?!\\.|valibot$)|/(backend|frontend)/", "The engine stands alone.");
-const NO_GAME = ban(
-  "(rulesets|games)/(?!(extras|exports|ruleset)$).",
-  "Generic code names no game."
-);
+const APP_ALONE = ban("(^|/)backend(/|$)", "The app shares only the engine with the server.");
+const NO_GAME = ban("(rulesets|games)/(?!exports$).", "Generic code names no game.");
 
-const appZone = (folders, banned) =>
-  zone(
-    folders.map((folder) => `frontend/src/${folder}/**`),
-    ban(
-      `(^|/)(${["backend", ...banned].join("|")})(/|$)`,
-      "Imports run one way: screens, then views and the store, then api and services."
-    ),
-    NO_GAME
-  );
+/** Each layer is a list of folders, which may import from the layers before it and from its own. */
+const layered = (root, layers, ...bans) =>
+  layers.slice(0, -1).map((folders, index) => {
+    const later = layers.slice(index + 1).flat();
+    return zone(
+      folders.map((folder) => `${root}/${folder}/**`),
+      // The routes are only types, which anything that navigates needs.
+      ban(`^(\\.\\./)+(${later.join("|")})(?!/routes$)(/|$)`, "Imports run one way."),
+      ...bans
+    );
+  });
 
-const SCREENS = ["screens", "navigation"];
-const VIEWS = [...SCREENS, "components", "games"];
+const ENGINE_LAYERS = [
+  ["model"],
+  ["rulesets"],
+  ["settings", "catalogue"],
+  ["draw"],
+  ["edit"],
+  ["view", "share"],
+];
+
+const APP_LAYERS = [
+  ["api", "services", "theme", "i18n", "utils"],
+  ["components", "games"],
+  ["store"],
+  ["shell"],
+  ["screens"],
+  ["navigation"],
+];
 
 export default defineConfig(
   globalIgnores(["{backend,frontend}/dist*", "**/.expo", "**/coverage", "e2e/test-results"]),
@@ -40,6 +55,7 @@ export default defineConfig(
     rules: {
       ...Object.assign({}, ...typescript.configs.strict.map(({ rules }) => rules)),
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },
   },
@@ -58,14 +74,14 @@ export default defineConfig(
     ["backend/**"],
     ban("(^|/)frontend(/|$)", "The server shares only the engine with the app.")
   ),
+  zone(["frontend/**"], APP_ALONE, NO_GAME),
+  ...layered("engine/src", ENGINE_LAYERS, ENGINE_ALONE, NO_GAME),
+  ...layered("frontend/src", APP_LAYERS, APP_ALONE, NO_GAME),
   zone(
-    ["frontend/**"],
-    ban("(^|/)backend(/|$)", "The app shares only the engine with the server."),
-    NO_GAME
+    ["frontend/src/store/**"],
+    ban("^(\\.\\./)+(components|games|shell|screens|navigation)(/|$)", "The store shows nothing."),
+    APP_ALONE
   ),
-  appZone(["components", "games"], [...SCREENS, "store"]),
-  appZone(["store"], VIEWS),
-  appZone(["api", "services", "theme", "i18n", "utils"], [...VIEWS, "store"]),
   {
     files: ["engine/**"],
     ignores: tests,
