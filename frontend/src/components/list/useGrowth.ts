@@ -52,7 +52,10 @@ export function useGrowth(rows: readonly ListRow[], firstCount: number): Growth 
   const start = useRef<ViewInstance>(null);
   const end = useRef<ViewInstance>(null);
   const anchors = useRef(new Map<string, ViewInstance | null>());
-  const reader = useRef<{ offset: number; ahead: number; target?: string }>({ offset: 0, ahead: 0 });
+  const reader = useRef<{ offset: number; ahead: number; target?: string }>({
+    offset: 0,
+    ahead: 0,
+  });
 
   const showsAll = useShowsAllRows();
   const count = showsAll ? rows.length : grown.count;
