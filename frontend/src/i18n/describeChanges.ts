@@ -12,7 +12,7 @@ import type { Words } from "./words";
 /** Past this many, a message names the pile and leaves its components to their marks. */
 const MAX_NAMED = 3;
 
-/** One line that says what an edit brought, and everything else that it moved. */
+/** Says what an edit brought and everything else that it moved, with the people first. */
 export function describeChanges(
   changes: readonly Change[],
   game: Game,
@@ -48,7 +48,12 @@ export function describeChanges(
   }
 
   const groups = new Map<string, [Change, ...Change[]]>();
-  for (const change of changes) {
+  const isPersonal = (change: Change): boolean =>
+    [ALL_HANDS, TURN_ORDER].includes(change.key) || hasSeatsHand(change);
+  for (const change of [
+    ...changes.filter(isPersonal),
+    ...changes.filter((one) => !isPersonal(one)),
+  ]) {
     const { key, seat, hasLeft } = change;
     const name = hasLeft ? "left" : hasSeatsHand(change) ? `seat ${seat}` : `${key} ${seat}`;
     groups.set(name, [...(groups.get(name) ?? []), change] as [Change, ...Change[]]);

@@ -3,6 +3,7 @@ import { Fragment, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { OverlayContext, type OverlayControls } from "../components/ui/Overlay";
 import { OUT_OF_REACH } from "../components/ui/platformProps";
+import { noteOverlay } from "../store/messages";
 
 /** Shows a screen's sheet or dialog over it. Back closes that first, and so does leaving. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
@@ -16,6 +17,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (!isOpen) return undefined;
+    noteOverlay(true);
     const stopWatchingFocus = navigation.addListener("blur", controls.close);
     const stopWatchingBack = navigation.addListener("beforeRemove", (event) => {
       // Any other action is a swipe that iOS has already carried out, or an incoming link.
@@ -24,6 +26,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       controls.close();
     });
     return () => {
+      noteOverlay(false);
       stopWatchingFocus();
       stopWatchingBack();
     };

@@ -11,7 +11,7 @@ const READING_MS_PER_LETTER = 60;
 
 export function Toast(): ReactNode {
   const styles = useStyles();
-  const { message, clearance } = useMessageStore();
+  const { message, clearance, hasOverlay } = useMessageStore();
   useAnnouncement(message?.text);
   useEffect(() => {
     if (!message) return undefined;
@@ -25,7 +25,7 @@ export function Toast(): ReactNode {
     <View
       testID="messages"
       role="status"
-      style={[styles.region, { bottom: clearance + 8 }]}
+      style={[styles.region, { bottom: (hasOverlay ? 0 : clearance) + 8 }]}
       {...SCREEN_ONLY}
     >
       {message && (

@@ -10,9 +10,11 @@ interface MessageState {
   message?: Message;
   /** The height of the focused screen's notices and actions, which a toast must not cover. */
   clearance: number;
+  /** A sheet or dialog is open, and leaves a toast only the dimmed actions to stand on. */
+  hasOverlay: boolean;
 }
 
-export const useMessageStore = create<MessageState>(() => ({ clearance: 0 }));
+export const useMessageStore = create<MessageState>(() => ({ clearance: 0, hasOverlay: false }));
 
 export function toast(text: string): void {
   useMessageStore.setState({ message: { text, isVisible: true } });
@@ -28,4 +30,9 @@ export function clearMessage(): void {
 
 export function keepToastsAbove(clearance: number): void {
   useMessageStore.setState({ clearance });
+}
+
+/** A message is about what was on screen, so it goes when something opens over that. */
+export function noteOverlay(hasOverlay: boolean): void {
+  useMessageStore.setState({ hasOverlay, ...(hasOverlay && { message: undefined }) });
 }
