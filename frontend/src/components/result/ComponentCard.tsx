@@ -11,6 +11,14 @@ import type { CellShape } from "./cells";
 import { CELL } from "./Columns";
 import { useResultContext } from "./resultContext";
 
+const ROOMY_PICTURE = 72;
+/** For a name that only describes, and for a real one. */
+const NAME_VARIANTS = {
+  tight: ["caption", "tag"],
+  wordy: ["small", "label"],
+  roomy: ["body", "heading"],
+} as const;
+
 interface Props {
   shown: ShownComponent;
   shape: CellShape;
@@ -39,6 +47,9 @@ export function ComponentCard({
   const { unnamed, brief } = game.terms[component?.type ?? ""] ?? {};
   const isLine = shape === "line";
   const isWordy = isLine || shape === "poster";
+  // Beside a large picture there is room for words that read at arm's length.
+  const isRoomy = isLine && pictureSize >= ROOMY_PICTURE;
+  const [plain, bold] = NAME_VARIANTS[isRoomy ? "roomy" : isWordy ? "wordy" : "tight"];
   const align = !isLine && styles.centered;
 
   const label = place ?? pile;
@@ -59,14 +70,11 @@ export function ComponentCard({
   );
   const texts = (
     <>
-      <AppText
-        variant={isWordy ? (unnamed ? "small" : "label") : unnamed ? "caption" : "tag"}
-        style={align}
-      >
+      <AppText variant={unnamed ? plain : bold} style={align}>
         {words.nameOfId(game, id)}
       </AppText>
       {Boolean(below) && (
-        <AppText variant="caption" tone="quiet" style={align}>
+        <AppText variant={isRoomy ? "detail" : "caption"} tone="quiet" style={align}>
           {below}
         </AppText>
       )}
@@ -79,9 +87,10 @@ export function ComponentCard({
       onPress={() => onSelect(shown)}
       style={[
         isLine ? styles.line : styles.tile,
+        isRoomy && styles.roomy,
         shape === "mark" && styles.mark,
         shape === "poster" && styles.poster,
-        isBare ? styles.bare : CELL,
+        !isBare && CELL,
         !isBare && shape !== "mark" && styles.card,
         isChanged && styles.changed,
       ]}
@@ -121,7 +130,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 7,
-    paddingVertical: 4,
+    paddingVertical: 5,
     paddingHorizontal: 6,
     borderRadius: 14,
   },
@@ -135,7 +144,7 @@ const useStyles = themedStyles((colors) => ({
   mark: { paddingHorizontal: 0 },
   poster: { gap: 4, paddingVertical: 10, paddingHorizontal: 8 },
   card: raisedOn(colors),
-  bare: { paddingVertical: 3 },
+  roomy: { gap: 14, paddingVertical: 8, paddingHorizontal: 10 },
   changed: { boxShadow: `inset 0 0 0 2px ${colors.secondary}` },
   words: { flex: 1 },
   centered: { alignSelf: "stretch", textAlign: "center" },

@@ -68,7 +68,11 @@ const SeatCard = memo(function SeatCard({ shown, name, pictureSize, changed }: S
   const { onRedraw } = useResultContext();
   const { seat, turn, label, hands } = shown;
   const [first, ...others] = hands.flatMap(({ components }) => components);
-  const title = [turnNameOf(shown, words), name, label && words.name(label)]
+  const title = [
+    turnNameOf(shown, words),
+    name,
+    label && words.name(label).replace(/ (?=\d)/, "\u00a0"),
+  ]
     .filter(Boolean)
     .join(first ? " · " : "\n");
   const card = { isBare: true, shape: "line", pictureSize } as const;
@@ -127,7 +131,7 @@ const SeatCard = memo(function SeatCard({ shown, name, pictureSize, changed }: S
 }, isEqual);
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...raisedOn(colors), paddingVertical: 2, borderRadius: 14 },
+  card: { ...raisedOn(colors), borderRadius: 14 },
   starter: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   header: {
     flexDirection: "row",

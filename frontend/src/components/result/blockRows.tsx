@@ -166,6 +166,6 @@ function Labels({ labels, columns }: { labels: Label[]; columns: number }): Reac
 }
 
 const useStyles = themedStyles((colors) => ({
-  set: { ...raisedOn(colors), paddingVertical: 3, borderRadius: 14 },
+  set: { ...raisedOn(colors), borderRadius: 14 },
   label: { alignSelf: "flex-end", marginBottom: -2, textAlign: "center" },
 }));

@@ -41,6 +41,9 @@ export function MapStep({ setup, current, children, onTapTile }: Props): ReactNo
       <View testID="map" style={styles.sky}>
         <View style={styles.drawing}>
           <StarMap map={map} frame={frameAround(tiles, map.tilt)} clashes={clashes}>
+            {current && (
+              <Path d={pathOf(tiles.slice(0, index), "ground", map.tilt)} fill={space.thinVeil} />
+            )}
             <Path d={pathOf(tiles.slice(index + 1), "ground", map.tilt)} fill={space.veil} />
             <Outline
               edges={pathOf(tiles.slice(index, index + 1), "edge", map.tilt)}

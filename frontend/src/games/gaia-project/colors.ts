@@ -18,6 +18,7 @@ export const space = {
   clash: "#ff5c56",
   changed: "#d674ff",
   caption: "#b4bad6",
+  thinVeil: `${DARK}55`,
   veil: `${DARK}c4`,
 };
 

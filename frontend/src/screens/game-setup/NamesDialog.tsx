@@ -55,7 +55,7 @@ export function NamesDialog({
         const isLast = index === seatCount - 1;
         return (
           <View key={index} style={styles.row}>
-            <AppText aria-hidden variant="number" tone="quiet">
+            <AppText aria-hidden variant="number" tone="quiet" style={styles.seat}>
               {index + 1}
             </AppText>
             <Field
@@ -87,5 +87,6 @@ export function NamesDialog({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8, marginRight: -8 },
+  seat: { minWidth: 12, textAlign: "center" },
   field: { flex: 1, minWidth: 0, paddingHorizontal: 16 },
 });

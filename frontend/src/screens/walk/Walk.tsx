@@ -26,6 +26,9 @@ import { stepsOf } from "./steps";
 import { useKeptAwake } from "./useKeptAwake";
 
 const MAX_CONTENT_WIDTH = 860;
+/** A phone on its side has no height to spare, so its buttons stand in a rail beside the step. */
+const SHORT_HEIGHT = 480;
+const RAIL_WIDTH = 104;
 
 /** Takes the table through a setup step by step. It changes nothing but its own place. */
 export function Walk({
@@ -41,7 +44,10 @@ export function Walk({
   const navigation = useNavigation();
   const { open } = useOverlay();
   const { left, right } = useSafeAreaInsets();
-  const width = Math.min(useWindowDimensions().width - left - right, MAX_CONTENT_WIDTH);
+  const window = useWindowDimensions();
+  const isShort = window.height < SHORT_HEIGHT && window.width > window.height;
+  const room = window.width - left - right - (isShort ? RAIL_WIDTH : 0);
+  const width = Math.min(room, MAX_CONTENT_WIDTH);
   const space = useSpace(width, true);
   useKeptAwake();
 
@@ -71,57 +77,63 @@ export function Walk({
       onPress={() => open(<StepList steps={steps} current={index} onPick={goTo} />)}
     />
   );
+  const buttons = (
+    <>
+      <IconButton
+        outlined
+        icon="chevron-left"
+        label={t("walk.previous")}
+        disabled={index === 0}
+        onPress={() => goTo(index - 1)}
+      />
+      <Pill
+        main
+        controlId={isLast ? "done" : "next"}
+        label={t(isLast ? "app.done" : "walk.next")}
+        onPress={isLast ? finish : () => goTo(index + 1)}
+        style={isShort ? styles.nextInRail : styles.next}
+      />
+    </>
+  );
   return (
     <Screen title={step.name} subtitle={progress} action={listButton} hasFooter>
       <View aria-hidden style={styles.track}>
         <View style={[styles.progress, { width: `${(100 * (index + 1)) / steps.length}%` }]} />
       </View>
-      <ResultContext
-        value={{ game, onSelect: (shown) => open(<ComponentSheet game={game} shown={shown} />) }}
-      >
-        {/* The key starts each step at its top. The map's steps share one drawing. */}
-        <ScrollView
-          key={isMap ? "map" : index}
-          testID="step"
-          tabIndex={0}
-          contentContainerStyle={styles.page}
+      <View style={styles.body}>
+        <ResultContext
+          value={{ game, onSelect: (shown) => open(<ComponentSheet game={game} shown={shown} />) }}
         >
-          {isMap ? (
-            <MapStep
-              setup={setup}
-              current={step.kind === "tile" ? step.tile : undefined}
-              onTapTile={(tile) => goTo(firstTile + tile)}
-            >
-              {step.kind === "map" && <Notes notes={step.notes} isOpen isLarge />}
-            </MapStep>
-          ) : (
-            <View style={[styles.content, { width }]}>
-              <StepContent step={step} context={{ space, words, seatNames, changes: [] }} />
-              {isLast && (
-                <View style={styles.played}>
-                  <PlayedButton game={game} setup={setup} />
-                </View>
-              )}
-            </View>
-          )}
-        </ScrollView>
-      </ResultContext>
-      <Footer>
-        <IconButton
-          outlined
-          icon="chevron-left"
-          label={t("walk.previous")}
-          disabled={index === 0}
-          onPress={() => goTo(index - 1)}
-        />
-        <Pill
-          main
-          controlId={isLast ? "done" : "next"}
-          label={t(isLast ? "app.done" : "walk.next")}
-          onPress={isLast ? finish : () => goTo(index + 1)}
-          style={styles.next}
-        />
-      </Footer>
+          {/* The key starts each step at its top. The map's steps share one drawing. */}
+          <ScrollView
+            key={isMap ? "map" : index}
+            testID="step"
+            tabIndex={0}
+            contentContainerStyle={styles.page}
+          >
+            {isMap ? (
+              <MapStep
+                setup={setup}
+                current={step.kind === "tile" ? step.tile : undefined}
+                onTapTile={(tile) => goTo(firstTile + tile)}
+              >
+                {step.kind === "map" && <Notes notes={step.notes} isOpen isLarge />}
+              </MapStep>
+            ) : (
+              <View style={[styles.content, { width }]}>
+                <StepContent step={step} context={{ space, words, seatNames, changes: [] }} />
+                {isLast && (
+                  <View style={styles.played}>
+                    <PlayedButton game={game} setup={setup} />
+                  </View>
+                )}
+              </View>
+            )}
+          </ScrollView>
+        </ResultContext>
+        {isShort && <View style={styles.rail}>{buttons}</View>}
+      </View>
+      <Footer>{!isShort && buttons}</Footer>
     </Screen>
   );
 }
@@ -132,5 +144,15 @@ const useStyles = themedStyles((colors) => ({
   page: { flexGrow: 1 },
   content: { flexGrow: 1, alignSelf: "center", paddingVertical: 14 },
   played: { marginTop: "auto", paddingTop: 8, alignItems: "center" },
+  body: { flex: 1, flexDirection: "row" },
+  rail: {
+    width: RAIL_WIDTH,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 12,
+    padding: 8,
+    backgroundColor: colors.panel,
+  },
   next: { flex: 1 },
+  nextInRail: { alignSelf: "stretch", paddingHorizontal: 4 },
 }));
