@@ -25,12 +25,11 @@
         overflow: hidden;
         background: var(--page);
         touch-action: manipulation;
+        /* In English too, since a player's name may be Korean. */
+        word-break: keep-all;
       }
       #root {
         display: flex;
-      }
-      :lang(ko) {
-        word-break: keep-all;
       }
       /* A screen under another keeps its layout and scroll position, and is not painted. */
       [data-covered] {

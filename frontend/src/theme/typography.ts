@@ -35,8 +35,8 @@ export function typographyFor(language: Language, scale: number): Record<TextVar
     detail: { ...face("Manrope_400Regular"), ...size(14, 20) },
     label: { ...face("Manrope_700Bold"), ...size(14, 18) },
     small: { ...face("Manrope_400Regular"), ...size(13, 17) },
-    caption: { ...face("Manrope_400Regular"), ...size(12, 16) },
-    tag: { ...face("Manrope_700Bold"), ...size(12, 16) },
+    caption: { ...face("Manrope_400Regular"), ...size(12, 15) },
+    tag: { ...face("Manrope_700Bold"), ...size(12, 15) },
     button: {
       ...face("Manrope_700Bold", 1),
       ...size(14, 20),

@@ -7,21 +7,23 @@ import { AppText } from "../ui/AppText";
 import { Artwork } from "../ui/Artwork";
 import { Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
-import type { CellShape } from "./cells";
+import type { CardShape } from "./cells";
 import { CELL } from "./Columns";
 import { useResultContext } from "./resultContext";
 
 const ROOMY_PICTURE = 72;
 /** For a name that only describes, and for a real one. */
 const NAME_VARIANTS = {
-  tight: ["caption", "tag"],
-  wordy: ["small", "label"],
+  tile: ["caption", "tag"],
+  mark: ["caption", "tag"],
+  line: ["caption", "label"],
+  poster: ["small", "label"],
   roomy: ["body", "heading"],
 } as const;
 
 interface Props {
   shown: ShownComponent;
-  shape: CellShape;
+  shape: CardShape;
   pictureSize: number;
   /** The last edit brought it. */
   isChanged?: boolean;
@@ -49,7 +51,7 @@ export function ComponentCard({
   const isWordy = isLine || shape === "poster";
   // Beside a large picture there is room for words that read at arm's length.
   const isRoomy = isLine && pictureSize >= ROOMY_PICTURE;
-  const [plain, bold] = NAME_VARIANTS[isRoomy ? "roomy" : isWordy ? "wordy" : "tight"];
+  const [plain, bold] = NAME_VARIANTS[isRoomy ? "roomy" : shape];
   const align = !isLine && styles.centered;
 
   const label = place ?? pile;
@@ -129,19 +131,19 @@ const useStyles = themedStyles((colors) => ({
   line: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 7,
-    paddingVertical: 5,
+    gap: 6,
+    paddingVertical: 4,
     paddingHorizontal: 6,
     borderRadius: 14,
   },
   tile: {
     alignItems: "center",
-    gap: 2,
-    paddingVertical: 6,
+    gap: 1,
+    paddingVertical: 4,
     paddingHorizontal: 3,
     borderRadius: 14,
   },
-  mark: { paddingHorizontal: 0 },
+  mark: { paddingVertical: 0, paddingHorizontal: 0 },
   poster: { gap: 4, paddingVertical: 10, paddingHorizontal: 8 },
   card: raisedOn(colors),
   roomy: { gap: 14, paddingVertical: 8, paddingHorizontal: 10 },

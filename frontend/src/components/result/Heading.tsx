@@ -70,13 +70,14 @@ export function Subheading({ title, imageUrl, isQuiet }: SubheadingProps): React
 const styles = StyleSheet.create({
   heading: {
     minHeight: TOUCH_SIZE,
+    marginBottom: -5,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: GUTTER,
     paddingRight: GUTTER - 10,
   },
   words: { flex: 1 },
-  hint: { paddingBottom: 4 },
+  hint: { paddingBottom: 9 },
   subheading: {
     flexDirection: "row",
     alignItems: "center",

@@ -43,7 +43,7 @@ export function JumpChips({ chips, onJump }: Props): ReactNode {
           {chips.map(({ rowKey, title }) => (
             <Tappable
               key={rowKey}
-              ref={rowKey === currentKey ? current : undefined}
+              ref={rowKey === (currentKey ?? chips[0]?.rowKey) ? current : undefined}
               aria-current={rowKey === currentKey}
               onPress={() => onJump(rowKey)}
               style={styles.target}

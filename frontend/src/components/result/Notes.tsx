@@ -9,6 +9,8 @@ import { TextButton } from "../ui/TextButton";
 
 /** In English letters: about four lines on a phone. */
 const MAX_UNFOLDED_LENGTH = 190;
+/** The fold's button has this much padding of its own. */
+const INSET = 8;
 
 interface Props {
   notes: readonly Note[];
@@ -25,8 +27,9 @@ export function Notes({ notes, isOpen: staysOpen, isLarge }: Props): ReactNode {
   if (notes.length === 0) return null;
   const length = notes.reduce((total, { text }) => total + text.length, 0);
   const folds = length > MAX_UNFOLDED_LENGTH && !staysOpen && !isPrinting;
+  const isShown = isOpen || !folds;
   return (
-    <View testID="notes" style={styles.notes}>
+    <View testID="notes" style={[styles.notes, isShown && styles.open]}>
       {folds && (
         <TextButton
           icon={isOpen ? "expand-less" : "expand-more"}
@@ -36,7 +39,7 @@ export function Notes({ notes, isOpen: staysOpen, isLarge }: Props): ReactNode {
           style={styles.fold}
         />
       )}
-      {(isOpen || !folds) &&
+      {isShown &&
         notes.map((note, index) => (
           <View key={index} style={[styles.note, isLarge && styles.large]}>
             <Icon name="info-outline" tone="secondary" size={isLarge ? 20 : 16} />
@@ -50,9 +53,10 @@ export function Notes({ notes, isOpen: staysOpen, isLarge }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notes: { paddingHorizontal: GUTTER },
-  fold: { alignSelf: "flex-start", marginLeft: -9 },
-  note: { flexDirection: "row", gap: 6, paddingVertical: 3 },
+  notes: { maxWidth: "100%", paddingHorizontal: GUTTER - INSET },
+  open: { width: "100%", paddingBottom: 3 },
+  fold: { alignSelf: "flex-start" },
+  note: { flexDirection: "row", gap: 6, paddingVertical: 3, paddingHorizontal: INSET },
   large: { gap: 8, paddingVertical: 5 },
   text: { flex: 1 },
 });

@@ -116,10 +116,14 @@ export function ResultPage(props: Props): ReactNode {
         />
       </View>
     );
-    const actions = (
-      <View style={styles.actions} {...SCREEN_ONLY}>
-        {!hasMap && layOutButton}
-        {action}
+    // Folded notes are one short button, which shares the line.
+    const notesAndActions = (
+      <View style={styles.wrapping}>
+        <Notes notes={notes.filter((note) => !orderNotes.includes(note))} />
+        <View style={[styles.wrapping, styles.actions, !hasMap && styles.wide]} {...SCREEN_ONLY}>
+          {!hasMap && layOutButton}
+          {action}
+        </View>
       </View>
     );
     const chips = [
@@ -132,11 +136,10 @@ export function ResultPage(props: Props): ReactNode {
     const chipBar = <JumpChips chips={chips} onJump={(key) => list.current?.jumpTo(key)} />;
     return [
       { key: RESULT_TOP, node: overview, isAnchor: true },
-      { key: "actions", node: actions },
+      { key: "actions", node: notesAndActions },
       ...(below.length >= MIN_SECTIONS_FOR_CHIPS
         ? [{ key: "chips", node: chipBar, isSticky: true }]
         : []),
-      { key: "notes", node: <Notes notes={notes.filter((note) => !orderNotes.includes(note))} /> },
       ...below.flatMap((section) => sectionRows(section, context, leading.includes(section))),
     ];
   }
@@ -163,12 +166,7 @@ export function ResultPage(props: Props): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: "row" },
   content: { width: "100%", alignSelf: "center", paddingBottom: 8 },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    paddingLeft: GUTTER - 8,
-    paddingRight: GUTTER - 8,
-  },
+  wrapping: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  wide: { flexGrow: 1 },
+  actions: { maxWidth: "100%", paddingHorizontal: GUTTER - 8 },
 });

@@ -35,7 +35,7 @@ export function Seats({
   const { space, seatNames, changes } = context;
   const hasHands = seats.some(({ hands }) => hands.length > 0);
   const columns = columnsFor(hasHands ? "line" : "turn", seats.length, space);
-  const pictureSize = pictureSizeOf("line", columns, space) - 8;
+  const pictureSize = pictureSizeOf("line", columns, space);
   return chunk(seats, columns).map((line, row) => (
     <Columns key={row} count={columns}>
       {line.map((shown, column) => (

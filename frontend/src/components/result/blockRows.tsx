@@ -14,10 +14,13 @@ import type { SeatNames } from "../../i18n/seatNames";
 import { useWords, type Words } from "../../i18n/words";
 import { raisedOn, themedStyles } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
-import { type CellShape, columnsFor, mostColumns, pictureSizeOf, type Space } from "./cells";
+import { type CardShape, columnsFor, mostColumns, pictureSizeOf, type Space } from "./cells";
 import { CELL, Columns } from "./Columns";
 import { ComponentCard } from "./ComponentCard";
 import { Subheading } from "./Heading";
+
+/** A longer row on the table is one of small markers. */
+const MOST_TILES_ABREAST = 6;
 
 /** What turns a block into rows. */
 export interface RowContext {
@@ -60,7 +63,7 @@ function listRows(
 
 function gridRows(grid: Grid, context: RowContext): ReactNode[] {
   const { space, words, seatNames } = context;
-  const shape = grid.shape === "marks" ? "mark" : "tile";
+  const shape = grid.shape === "marks" || grid.columnCount > MOST_TILES_ABREAST ? "mark" : "tile";
   const strips = foldGrid(grid, mostColumns(space.isLarge ? "tile" : shape, space));
   return strips.flatMap(({ columnCount, labels, lines }) => [
     ...(labels ? [<Labels key="labels" labels={labels} columns={columnCount} />] : []),
@@ -82,7 +85,7 @@ function gridRows(grid: Grid, context: RowContext): ReactNode[] {
 /** `sizedAs` is the number of columns that sets the pictures' size, where a cell spans several. */
 function cardRow(
   components: ShownComponent[],
-  shape: CellShape,
+  shape: CardShape,
   columns: number,
   { space, changes }: RowContext,
   sizedAs = columns
@@ -99,7 +102,7 @@ function cardRow(
 interface CardRowProps {
   components: ShownComponent[];
   changed: boolean[];
-  shape: CellShape;
+  shape: CardShape;
   columns: number;
   pictureSize: number;
 }
@@ -122,7 +125,7 @@ function setRows(sets: ShownComponent[][], { space, changes }: RowContext): Reac
     sets.length,
     space.isLarge ? { ...space, width: space.width / 1.5 } : space
   );
-  const pictureSize = pictureSizeOf("line", columns, space) - 8;
+  const pictureSize = pictureSizeOf("line", columns, space);
   return chunk(sets, columns).map((line, row) => (
     <Columns key={row} count={columns}>
       {line.map((set, column) => (

@@ -12,18 +12,20 @@ const LARGEST_PICTURE = 84;
  */
 const SHAPES = {
   /** A picture beside its words. */
-  line: { frame: 62, words: 100, picture: 44 },
+  line: { frame: 62, words: 100, picture: 36 },
   /** A picture above its name. */
-  tile: { frame: 2, words: 80, picture: 52 },
+  tile: { frame: 2, words: 80, picture: 40 },
   /** A tile with no card, in a row of places. */
-  mark: { frame: 0, words: 64, picture: 48 },
+  mark: { frame: 0, words: 64, picture: 32 },
   /** A seat's turn and name, with nothing dealt. */
   turn: { frame: 12, words: 70, picture: 0 },
   /** A large picture above its name and detail. */
   poster: { frame: 16, words: 120, picture: LARGEST_PICTURE },
 };
 
-export type CellShape = keyof typeof SHAPES;
+type CellShape = keyof typeof SHAPES;
+/** The shapes that show a component. */
+export type CardShape = Exclude<CellShape, "turn">;
 
 /** The room that a row of cells has. */
 export interface Space {

@@ -28,8 +28,8 @@ import { TileTarget } from "./TileTarget";
 
 export type HandEdit = <T extends Setup>(setup: T) => T;
 
-/** Below this, planets' letters cannot be read. */
-const LEAST_HEIGHT = 190;
+/** Below this, the sectors cannot be told apart. */
+const LEAST_HEIGHT = 175;
 
 interface Props {
   game: Game;
