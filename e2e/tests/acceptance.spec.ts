@@ -11,6 +11,7 @@ test("1. a fresh install lists the games, with no favorites and no results", asy
   app,
 }) => {
   await page.goto("/");
+  await app.readToEnd();
   await expect(app.games).toContainText(
     fixtureGames()
       .map(({ title }) => title)
@@ -66,7 +67,7 @@ test("4. two factions for three players block the draw and keep the last result"
     1,
   ]);
   await app.tap("Edit exclusions");
-  await expect(app.byId("exclude-terrans")).toBeInViewport();
+  await expect(app.byId(`exclude-${gaiaFactions[2]}`).first()).toBeInViewport();
   await app.tap("Reset");
   await expect(page.getByRole("alert")).toHaveCount(0);
 });
@@ -129,7 +130,7 @@ test("7. Arnak shows temple, resources, sites and leaders for three, and no site
       .byId(`seat-${turnOrder[index]}`)
       .getByTestId(/^piece-/)
       .allTextContents();
-    expect([first, rest.length]).toEqual([resources, 2]);
+    expect([first.replace(/\s/g, " "), rest.length]).toEqual([`Starting resources${resources}`, 2]);
     leaders.push(...rest);
   }
   expect(new Set(leaders).size).toBe(6);
@@ -205,6 +206,7 @@ test("9. a link from before a data change says so, and Open in setup takes its s
     app.text("This setup was made with older game data and can't be shown exactly")
   ).toBeVisible();
   await app.tap("Open in setup");
+  await app.tap("Replace");
   await expect(app.byId("player-count")).toHaveText("4");
   await expect(app.switch("The Wind Gambit")).not.toBeChecked();
   await expect(app.text("Tap Randomize")).toBeVisible();

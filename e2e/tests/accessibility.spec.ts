@@ -1,8 +1,9 @@
 import AxeBuilder from "@axe-core/playwright";
-import { drawSetup, encodeShare, settingsFor } from "@randomizer/engine";
 import en from "../../frontend/src/i18n/en.json" with { type: "json" };
 import ko from "../../frontend/src/i18n/ko.json" with { type: "json" };
-import { expect, fixtureGames, faultTest as test } from "./fixtures";
+import { expect, fixtureGames, pathFor, faultTest as test } from "./fixtures";
+
+const LONG_NAMES = ["Maximiliana Montgome", "남궁 아리따운 별빛나래", "Zoë 👩‍👩‍👧", "Zoë 👩‍👩‍👧"];
 
 /** Visits every screen and dialog, calling `inspect` on each. */
 async function tour({ app, page, server }, strings, inspect) {
@@ -44,13 +45,28 @@ async function tour({ app, page, server }, strings, inspect) {
     await look(gameId);
   }
   await lookAtAll("the whole result");
+  await app.enterNames(LONG_NAMES);
+  await app.tap(strings.names.title);
+  await lookAtDialog("names", strings.app.done);
+  await app.edit(app.pieces("faction").first(), strings.choose.one);
+  await look("choose");
+  await app.press(app.byId("choose-terrans"));
+  await look("long names, and what an edit changed");
   await app.press(app.pieces("faction").first());
-  await lookAtDialog("piece", strings.app.close);
+  await lookAtDialog("component", strings.app.close);
   await app.tap(strings.map.legend);
-  await look("legend");
-  await app.tap(strings.map.enlarge);
-  await app.tap(strings.map.next);
-  await lookAtDialog("enlarged map", strings.app.close);
+  await lookAtDialog("legend", strings.app.close);
+  await app.tap(strings.walk.open);
+  await app.tap(strings.walk.next);
+  await look("a tile's step");
+  await app.tap(strings.walk.steps);
+  await look("all steps");
+  await app.press(app.dialog.getByRole("button").last());
+  await app.tap(strings.played.mark);
+  await look("a player's card");
+  await app.tap(strings.app.done);
+  await app.tap(new RegExp(`^${strings.played.title}`));
+  await lookAtDialog("already played", strings.app.close);
   await app.tap(strings.recent.title);
   await lookAtDialog("recent draws", strings.app.close);
   await app.tap(strings.setup.options);
@@ -112,10 +128,10 @@ function findLayoutFaults() {
     const box = range.getBoundingClientRect();
     if (parseFloat(getComputedStyle(text).fontSize) < 12) faults.push(`tiny: ${nameOf(text)}`);
     for (const node of [...text.childNodes].filter(({ nodeType }) => nodeType === Node.TEXT_NODE)) {
-      // A link has no word breaks, and must break somewhere.
+      // A link must break somewhere, and a soft hyphen says where a long word may.
       for (const { 0: word, index } of /:\/\/|\.org\//.test(node.data)
         ? []
-        : node.data.matchAll(/[\p{L}\d]+/gu)) {
+        : node.data.matchAll(/(?<!\u00ad)[\p{L}\d]+/gu)) {
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
         const tops = [...range.getClientRects()].map(({ top }) => top);
@@ -191,12 +207,7 @@ for (const locale of ["en-US", "ko-KR"]) {
     test.use({ locale, viewport: { width: 320, height: 12_000 } });
     test("no game's result clips or breaks a word", async ({ app, page }) => {
       for (const game of fixtureGames()) {
-        const { setup } = drawSetup(
-          game,
-          { ...settingsFor(game), playerCount: game.maxPlayers },
-          3
-        );
-        await page.goto(`/s/${encodeShare(setup)}`);
+        await page.goto(pathFor(game, { playerCount: game.maxPlayers }, 3));
         await expect(app.byId("seed")).toBeVisible();
         await page.evaluate(enlargeText);
         await expect

@@ -1,6 +1,9 @@
 import { expect } from "@playwright/test";
 import en from "../../frontend/src/i18n/en.json" with { type: "json" };
 
+/** A little longer than the app waits for the second half of a double tap. */
+const DOUBLE_TAP_MS = 420;
+
 /** Uses the app as a host does. Screens behind the top one stay in the page, so it skips those. */
 export class App {
   constructor(page, strings = en) {
@@ -19,25 +22,26 @@ export class App {
   openGame = (gameId) => this.press(this.byId(`game-${gameId}`));
   openExclusions = () => this.tap(new RegExp(`^${this.strings.setup.exclusions}`));
 
-  /** A deliberate tap. Where the last one fell on the same spot, it lets a double tap's time pass. */
+  /** A deliberate tap. On the spot where another control was just tapped, it takes its time. */
   async press(control) {
-    await control.scrollIntoViewIfNeeded();
-    const { x, y, width, height } = await control.boundingBox();
-    const spot = [x + width / 2, y + height / 2];
-    const { spot: last = spot, time = 0 } = this.lastTap ?? {};
-    const isNear = Math.hypot(spot[0] - last[0], spot[1] - last[1]) < 40;
-    const isOther =
-      String(control) !== this.lastTap?.control ||
-      /Back|뒤로|Subscribe|Close/.test(String(control));
-    if (isNear && isOther) await this.page.waitForTimeout(Math.max(0, time + 420 - Date.now()));
+    await control.evaluate(async (element, patience) => {
+      element.scrollIntoViewIfNeeded();
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const tap = { element, text: element.textContent, x: x + width / 2, y: y + height / 2 };
+      const last = window.lastTap ?? tap;
+      const isOther = last.element !== element || last.text !== tap.text;
+      if (isOther && Math.hypot(tap.x - last.x, tap.y - last.y) < 40)
+        await new Promise((resolve) => setTimeout(resolve, last.time + patience - Date.now()));
+      window.lastTap = tap;
+      addEventListener("click", () => (tap.time = Date.now()), { once: true, capture: true });
+    }, DOUBLE_TAP_MS);
     await control.click();
-    this.lastTap = { spot, time: Date.now(), control: String(control) };
   }
 
   /** Two taps on one spot, whatever is there for the second. The page's clock has them 150 ms apart. */
   async doubleTap(control) {
     await control.scrollIntoViewIfNeeded();
-    await this.page.waitForTimeout(420);
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
     const { x, y, width, height } = await control.boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
     const start = Date.now() / 1000;
@@ -59,6 +63,20 @@ export class App {
   /** Makes the window tall enough for every row to be mounted. */
   showAll = () =>
     this.page.setViewportSize({ width: this.page.viewportSize().width, height: 6000 });
+
+  /** Scrolls to the end as a reader does, which mounts every row. */
+  readToEnd = () =>
+    this.byId("list").evaluate(async (list) => {
+      const hasRowsBelow = () => list.querySelector('[data-testid="rows-below"]');
+      while (hasRowsBelow() || list.scrollTop + list.clientHeight < list.scrollHeight - 1) {
+        list.scrollTop += 600;
+        await new Promise((resolve) => setTimeout(resolve, 40));
+      }
+    });
+
+  get dialog() {
+    return this.page.getByRole("dialog");
+  }
 
   get games() {
     return this.byId(/^game-/);
@@ -105,6 +123,24 @@ export class App {
     await this.tap(this.strings.seed.draw);
   }
 
+  /** Opens a component's sheet, and taps one of its buttons. */
+  async edit(piece, action) {
+    await this.press(piece);
+    await this.press(this.dialog.getByRole("button", { name: action, exact: true }));
+  }
+
+  async enterNames(names) {
+    await this.tap(this.strings.names.title);
+    for (const [index, name] of names.entries())
+      await this.dialog.getByRole("textbox").nth(index).fill(name);
+    await this.tap(this.strings.app.done);
+  }
+
+  async goToStep(name) {
+    await this.tap(this.strings.walk.steps);
+    await this.press(this.dialog.getByRole("button", { name, exact: true }).first());
+  }
+
   async share() {
     await this.tap(this.strings.share.share);
     await expect(this.text(this.strings.share.copied)).toBeVisible();
@@ -126,9 +162,9 @@ export class App {
       pieces: [...root.querySelectorAll('[data-testid^="piece-"] img')]
         .map(({ src }) => new URL(src).pathname)
         .sort(),
-      map: [
-        ...root.querySelectorAll('[data-testid="map"] :is([data-testid^="planets-"], text)'),
-      ].map(({ outerHTML }) => outerHTML),
+      map: [...root.querySelectorAll('[data-testid^="planets-"], [data-testid="top-arrows"]')].map(
+        ({ outerHTML }) => outerHTML
+      ),
     }));
   }
 
@@ -160,24 +196,24 @@ export class App {
 
   storage = () => this.page.evaluate(() => ({ ...localStorage }));
   stored = async (name) => JSON.parse((await this.storage())[`state/1/${name}`] ?? "null");
-  record = async (gameId) => JSON.parse((await this.storage())[`state/2/game/${gameId}`] ?? "{}");
-  choices = async (gameId) => (await this.record(gameId)).choices ?? null;
+  history = async (gameId) => JSON.parse((await this.storage())[`state/3/game/${gameId}`] ?? "{}");
+  choices = async (gameId) => (await this.history(gameId)).choices ?? null;
 
   async result(gameId) {
-    const { draws = [], currentId } = await this.record(gameId);
+    const { draws = [], currentId } = await this.history(gameId);
     return draws.find(({ id }) => id === currentId) ?? null;
   }
 
   storeResult = (result) =>
     this.page.evaluate(
       ([key, draw]) => {
-        const record = {
+        const history = {
           ...JSON.parse(localStorage[key] ?? "{}"),
           draws: [draw],
           currentId: draw.id,
         };
-        localStorage[key] = JSON.stringify(record);
+        localStorage[key] = JSON.stringify(history);
       },
-      [`state/2/game/${result.gameId}`, result]
+      [`state/3/game/${result.gameId}`, result]
     );
 }

@@ -1,6 +1,7 @@
 import { cpSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
+import { drawSetup, encodeShare, settingsFor } from "@randomizer/engine";
 import { BUILT_IN_CATALOGUE, WEB_EXPORT } from "../../backend/src/paths";
 import { fixtureGames, startStandIn } from "../../backend/src/testing/standIn";
 import { startRealServer } from "../support/realServer";
@@ -9,6 +10,10 @@ import { App } from "./app";
 export { expect, fixtureGames };
 
 export const gameOf = (id) => fixtureGames().find((game) => game.id === id);
+/** A link to a setup of this game, with its default settings but for those given. */
+export const pathFor = (game, settings = {}, seed = 4242) =>
+  `/s/${encodeShare(drawSetup(game, { ...settingsFor(game), ...settings }, seed).setup)}`;
+export const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
 export const idsOfType = (gameId, type) =>
   gameOf(gameId).components.flatMap((piece) => (piece.type === type ? [piece.id] : []));
 

@@ -13,7 +13,7 @@ test("every game shows every dealt piece with its picture and name", async ({ pa
       const ids = [...sections, ...seats].flatMap(({ componentIds }) => componentIds);
       const dealt = app.pieces();
       await expect(dealt.locator("img").nth(ids.length - 1)).toBeVisible();
-      const shown = await app.byId("list").textContent();
+      const shown = (await app.byId("list").textContent()).replaceAll("\u00a0", " ");
       const names = ids.map((id) => game.components.find((piece) => piece.id === id).name);
       expect(names.filter((name) => !shown.includes(name))).toEqual([]);
     }
@@ -77,16 +77,19 @@ test("a new result leaves nothing of the last on screen, in storage or in the li
 }) => {
   await page.goto("/game/lost-ruins-of-arnak");
   await app.setPlayers(3);
+  await app.showAll();
   await app.randomize();
+  const leftovers = app.pieces("(campSite|leader)");
+  await expect(leftovers).toHaveCount(9);
   await app.setPlayers(4);
   for (const box of ["Expedition Leaders", "The Missing Expedition"])
     await app.press(app.switch(box));
   await app.randomize();
-  await expect(app.byId("result")).not.toContainText(/camp|Leader/);
+  await expect(leftovers).toHaveCount(0);
   expect(JSON.stringify(await app.result("lost-ruins-of-arnak"))).not.toMatch(/camp|leader-/);
   await page.goto(await app.share());
   await expect(app.byId("seat-4")).toBeVisible();
-  await expect(app.byId("result")).not.toContainText(/camp|Leader/);
+  await expect(leftovers).toHaveCount(0);
 });
 
 test("switching off a box clamps the count and says why", async ({ page, app }) => {
@@ -155,4 +158,7 @@ test("the made-up game from the manual is drawn by an unchanged app, as a labell
         .evaluate((image) => image.naturalWidth)
     )
     .toBeGreaterThan(0);
+  await app.tap("Lay it out");
+  await app.goToStep("Today's shore");
+  await expect(app.byId("step")).toContainText(/High tide.*Use the wide side/);
 });

@@ -1,9 +1,7 @@
-import { drawSetup, encodeShare, settingsFor } from "@randomizer/engine";
-import { expect, gameOf, faultTest as test } from "./fixtures";
+import { expect, gameOf, pathFor, faultTest as test } from "./fixtures";
 
 const scythe = gameOf("scythe");
 const newerScythe = { ...scythe, dataVersion: scythe.dataVersion + 1 };
-const pathFor = (game) => `/s/${encodeShare(drawSetup(game, settingsFor(game), 4242).setup)}`;
 
 test("a link opens with stray text after it, and when pasted into search inside a sentence", async ({
   page,
@@ -134,5 +132,53 @@ test("an older link names its game, and its settings never sit above the host's 
   await page.goto(pathFor({ ...scythe, dataVersion: 1 }));
   await expect(app.text("its settings for Scythe")).toBeVisible();
   await app.tap("Open in setup");
+  await app.tap("Replace");
   await expect(app.text("This result is your own earlier one")).toBeVisible();
+  await expect(app.button("Use this result's settings")).toBeVisible();
+});
+
+test("Open in setup lists what it changes, also before any draw", async ({ page, app }) => {
+  const unmatched = gameOf("unmatched");
+  await page.goto("/game/unmatched");
+  await app.setPlayers(4);
+  await page.goto(pathFor(unmatched, { enabledExpansionIds: [unmatched.expansions[0].id] }));
+  await app.tap("Open in setup");
+  await expect(app.dialog.getByRole("listitem")).toContainText([
+    "Players: 4 → 2",
+    "25 expansions off",
+  ]);
+});
+
+test("a link from newer data leads with Retry", async ({ page, app, server }) => {
+  await page.goto(pathFor(newerScythe));
+  await expect(app.button("Retry")).toHaveCSS("background-image", /gradient/);
+  await expect(app.button("Open in setup")).toHaveCSS("background-image", "none");
+  server.set({ games: [newerScythe] });
+  await app.tap("Retry");
+  await expect(app.byId("seed")).toHaveText("Seed 4242");
+});
+
+test("with an old cache and a slow server, a link shows no setup that it must withdraw", async ({
+  page,
+  app,
+  server,
+}) => {
+  await page.goto("/");
+  await expect(app.games.first()).toBeVisible();
+  await page.addInitScript(() => {
+    new MutationObserver(
+      () => (window.sawSetup ||= Boolean(document.querySelector('[data-testid="seed"]')))
+    ).observe(document, { childList: true, subtree: true });
+  });
+  server.set({ games: [newerScythe], delayMs: 1500 });
+  await page.goto(pathFor(scythe));
+  await expect(app.text("made with older game data")).toBeVisible();
+  expect(await page.evaluate(() => window.sawSetup)).toBe(false);
+});
+
+test("a link's exclusions are in plain sight, however many", async ({ page, app }) => {
+  const unmatched = gameOf("unmatched");
+  const fighters = unmatched.components.filter(({ type }) => type === "fighter").slice(0, 20);
+  await page.goto(pathFor(unmatched, { excludedComponentIds: fighters.map(({ id }) => id) }));
+  await expect(app.text(/^Excluded:/)).toContainText(fighters[19].name);
 });

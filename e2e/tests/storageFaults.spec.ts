@@ -11,7 +11,7 @@ async function useOnce(app) {
 test("damaged entries cost nothing else", async ({ page, app }) => {
   await useOnce(app);
   await page.evaluate(() => {
-    for (const key of ["state/2/game/scythe", "catalogue/1/game/tapestry", "pretend-store/1"])
+    for (const key of ["state/3/game/scythe", "catalogue/1/game/tapestry", "pretend-store/1"])
       localStorage.setItem(key, '{"cut');
   });
   await page.reload();

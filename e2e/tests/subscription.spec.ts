@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { fromRoot } from "../support/paths";
-import { expect, test } from "./fixtures";
+import { expect, test, topOf } from "./fixtures";
 
 test("a cancelled purchase changes nothing and shows a message", async ({ page, app }) => {
   await page.goto("/settings");
@@ -36,6 +36,24 @@ test("a restore that finds nothing says so, until there is a subscription", asyn
   await app.tap("Set ad-free");
   await expect(app.text("Ad-free until")).toBeVisible();
   await expect(app.text("No subscription was found")).toHaveCount(0);
+});
+
+test("a failed Restore moves no button, and its answer is in view on a small phone", async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.goto("/subscribe");
+  await expect(app.text("$0.99")).toBeVisible();
+  const places = () => Promise.all(["Subscribe", "Restore"].map((name) => topOf(app.button(name))));
+  const before = await places();
+  await app.tap("Restore");
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+  expect.soft(await places()).toEqual(before);
+
+  await page.goto("/settings");
+  await app.tap("Restore purchases");
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
 });
 
 test("the test controls set and expire the entitlement", async ({ page, app }) => {
