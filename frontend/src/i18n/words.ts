@@ -44,8 +44,8 @@ export function wordsIn(
   const name = (label: Label): string => keepUnits(pick(label.name, label.nameKo));
   // Most strings have no values, and a look-up costs more than the text that shows it.
   const plain = memoize(translate as (key: string) => string);
-  const t = ((key: never, values?: never) =>
-    values ? translate(key, values) : plain(key)) as unknown as TFunction;
+  const t = ((key: never, ...values: [never]) =>
+    values.length > 0 ? translate(key, ...values) : plain(key)) as unknown as TFunction;
   return {
     language,
     t,
