@@ -18,5 +18,8 @@ jest.mock("expo-constants", () => ({
   },
 }));
 
-// The preset's views cannot be measured, so every row of a list is given one height.
-require("react-native").View.prototype.getBoundingClientRect = () => ({ height: 60 });
+// The preset's views cannot be measured. All lie at the top, so a list mounts every row.
+const { ScrollView, View } = require("react-native");
+const box = { top: 0, left: 0, right: 0, height: 600 };
+View.prototype.getBoundingClientRect = () => ({ ...box, height: 0 });
+ScrollView.prototype.getNativeScrollRef = () => ({ getBoundingClientRect: () => box });

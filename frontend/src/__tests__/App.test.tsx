@@ -6,7 +6,7 @@ import * as Clipboard from "expo-clipboard";
 import { AccessibilityInfo, Linking, Text } from "react-native";
 import { App } from "../App";
 import { ErrorBoundary } from "../components/ui/ErrorBoundary";
-import { recordOf } from "../store/history/historyStore";
+import { historyOf } from "../store/history/historyStore";
 import { eraseEntries } from "../store/storage/entries";
 import { builtInGame } from "./builtInGame";
 
@@ -42,7 +42,7 @@ test("Home, Randomize, a sector tap and Share", async () => {
   expect(await screen.findByText("Link copied")).toBeTruthy();
 
   const [link] = Clipboard.setStringAsync.mock.lastCall;
-  const [saved] = JSON.parse(await AsyncStorage.getItem("state/2/game/gaia-project")).draws;
+  const [saved] = JSON.parse(await AsyncStorage.getItem("state/3/game/gaia-project")).draws;
   expect(link).toMatch(/^setuprandomizer:\/\/s\/2_gaia-project_/);
   expect(saved).toMatchObject(openShare(findToken(link), games).setup);
   expect(saved.mapLayout[3].rotation).toBe((saved.drawnRotations[3] + 1) % 6);
@@ -72,7 +72,7 @@ test("a link opens in the running app", async () => {
   const [, onLink] = Linking.addEventListener.mock.lastCall;
   await act(() => onLink({ url: `setuprandomizer://s/${encodeShare(setup)}` }));
   expect(await screen.findByText("Seed 12345")).toBeTruthy();
-  expect(recordOf("gaia-project").draws).toEqual([]);
+  expect(historyOf("gaia-project").draws).toEqual([]);
 });
 
 test("a crash shows a message with a way back", async () => {

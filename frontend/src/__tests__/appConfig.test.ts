@@ -12,6 +12,8 @@ test("the native projects have the link scheme, a splash, follow the system them
 
   expect(asked.map(({ $ }) => $["android:name"])).toEqual(["android.permission.INTERNET"]);
   expect(JSON.stringify(manifest.application)).toContain('"android:scheme":"setuprandomizer"');
+  expect(manifest.application[0].$["android:supportsRtl"]).toBe("false");
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   expect(ios.infoPlist.UIUserInterfaceStyle).toBe("Automatic");
   expect(JSON.stringify(ios.infoPlist.CFBundleURLTypes)).toContain('"setuprandomizer"');
   // The development client adds this one, and removes it from release builds itself.

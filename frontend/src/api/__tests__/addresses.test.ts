@@ -23,5 +23,5 @@ test.each([
 
 test("links use the public address when there is one", () => {
   configure(false, { publicUrl: "https://example.org/" });
-  expect(linkTo("token")).toBe("https://example.org/s/token");
+  expect(linkTo("token", [])).toBe("https://example.org/s/token");
 });

@@ -1,9 +1,9 @@
-import { i18n, languageAmong } from "..";
+import { languageAmong } from "..";
 import { builtInGame } from "../../__tests__/builtInGame";
-import { catalogueWords } from "../words";
 import { describeProblem } from "../describeProblem";
 import en from "../en.json";
 import ko from "../ko.json";
+import { wordsIn } from "../words";
 
 /** Each key with its placeholders. Korean has no singular, so those forms may differ. */
 const outline = (strings, path = "") =>
@@ -29,7 +29,21 @@ test("System takes the first language that the app speaks", () => {
 });
 
 test("a name with no Korean falls back to English", () => {
-  expect(catalogueWords.ko.name({ name: "Krampus", nameKo: "" })).toBe("Krampus");
+  expect(wordsIn("ko").name({ name: "Krampus", nameKo: "" })).toBe("Krampus");
+});
+
+test("a component that has left the catalogue is not shown by its id", () => {
+  expect(wordsIn("en").nameOfId(builtInGame("scythe"), "mat-gone")).toBe(
+    "No longer in the catalogue"
+  );
+});
+
+test("a number stays with its unit", () => {
+  const label = { name: "Now: 2 VP and 1 Q.I.C.", nameKo: "즉시: 승점 2" };
+  expect(["en", "ko"].map((language) => wordsIn(language).name(label))).toEqual([
+    "Now: 2\u00a0VP and 1\u00a0Q.I.C.",
+    "즉시: 승점\u00a02",
+  ]);
 });
 
 test.each([
@@ -51,7 +65,5 @@ test.each([
   ],
   [{ kind: "noMap" }, "Couldn't build a valid map; try fewer exclusions"],
 ])("%j is worded", (problem, text) => {
-  expect(
-    describeProblem(problem, builtInGame("gaia-project"), catalogueWords.en, i18n.getFixedT("en"))
-  ).toBe(text);
+  expect(describeProblem(problem, builtInGame("gaia-project"), wordsIn("en"))).toBe(text);
 });

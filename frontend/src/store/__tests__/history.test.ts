@@ -1,4 +1,12 @@
-import { drawSetup, redraw, rotateSector, settingsFor } from "@randomizer/engine";
+import {
+  adapt,
+  choose,
+  drawSetup,
+  encodeShare,
+  redraw,
+  rotateSector,
+  settingsFor,
+} from "@randomizer/engine";
 import * as fc from "fast-check";
 import { builtInGame } from "../../__tests__/builtInGame";
 import { opened, pass } from "./restart";
@@ -7,79 +15,117 @@ jest.useFakeTimers();
 
 const gaia = builtInGame("gaia-project");
 const FACTIONS = ["terrans", "xenos", "taklons", "ivits", "itars"];
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The plainest history that could be: whole copies of everything, with no limits and no storage. */
 class Model {
   now = { players: 2, excluded: [], current: undefined };
   draws = [];
+  /** Indexes of draws, the latest last. */
+  used = [];
   past = [];
 
-  change(state, editedDraw?) {
-    const { current } = this.now;
+  change(state, setup = undefined) {
     const next = { ...this.now, ...state };
-    if (!editedDraw && JSON.stringify(next) === JSON.stringify(this.now)) return;
-    this.past = [...this.past, { now: this.now, draw: this.draws[current] }].slice(-30);
-    this.now = next;
-    if (editedDraw) this.draws[current] = editedDraw;
+    const isEdited = setup && encodeShare(setup) !== encodeShare(this.setup);
+    if (!isEdited && isSame(next, this.now)) return;
+    this.past = [...this.past, { now: this.now, setup: this.setup }].slice(-30);
+    this.set(next, setup);
+  }
+
+  set(now, setup) {
+    this.now = now;
+    if (setup) this.draws[now.current] = setup;
+    if (this.setup) this.used = [...this.used.filter((one) => one !== now.current), now.current];
+  }
+
+  /** An edit starts from the setup as the controls would have it. */
+  edit(make) {
+    const draw = this.setup && make(adapt(gaia, this.setup, this.settings).setup);
+    if (draw?.ok) this.change({}, draw.setup);
   }
 
   get setup() {
     return this.draws[this.now.current];
   }
+
+  get settings() {
+    const { players, excluded } = this.now;
+    return { ...settingsFor(gaia), playerCount: players, excludedComponentIds: excluded };
+  }
 }
 
 const withoutStamp = (result) => result && { ...result, id: undefined, createdAt: undefined };
-const settingsIn = ({ now }) => ({
-  ...settingsFor(gaia),
-  playerCount: now.players,
-  excludedComponentIds: now.excluded,
-});
 
+// In the model, only a control, an accepted question and Undo change `players` or `excluded`.
 const ACTIONS = {
-  draw(app, model, n) {
-    app.randomize(gaia, n);
-    model.change({ current: model.draws.push(drawSetup(gaia, settingsIn(model), n).setup) - 1 });
-  },
-  redraw(app, model) {
-    const target = { key: "faction", seat: 1 };
-    app.redrawResult(gaia, target);
-    if (model.setup) model.change({}, redraw(gaia, model.setup, target, model.now.excluded).setup);
-  },
-  turn(app, model, n) {
-    app.editByHand(gaia.id, (result) => rotateSector(result, n % 7));
-    if (model.setup) model.change({}, rotateSector(model.setup, n % 7));
-  },
   players(app, model, n) {
     app.setPlayerCount(gaia, 1 + (n % 4));
     model.change({ players: 1 + (n % 4) });
   },
   exclude(app, model, n) {
     const id = FACTIONS[n % FACTIONS.length];
-    const { excluded } = model.now;
-    app.setExcluded(gaia, [id], !excluded.includes(id));
-    model.change({
-      excluded: excluded.includes(id)
-        ? excluded.filter((other) => other !== id)
-        : [...excluded, id],
-    });
+    const others = model.now.excluded.filter((other) => other !== id);
+    const isExcluded = others.length === model.now.excluded.length;
+    app.setExcluded(gaia, [id], isExcluded);
+    model.change({ excluded: isExcluded ? [...others, id].sort() : others });
+  },
+  acceptSettings(app, model) {
+    if (!model.setup) return;
+    const { settings } = model.setup;
+    app.takeSettings(gaia, settings);
+    model.change({ players: settings.playerCount, excluded: settings.excludedComponentIds });
   },
   undo(app, model) {
     app.undo(gaia.id);
     const last = model.past.pop();
-    if (last) model.now = last.now;
-    if (last?.draw) model.draws[last.now.current] = last.draw;
+    if (last) model.set(last.now, last.setup);
+  },
+  draw(app, model) {
+    const seed = model.draws.length;
+    app.randomize(gaia, seed);
+    model.draws.push(drawSetup(gaia, model.settings, seed).setup);
+    model.change({ current: seed });
+  },
+  showRecent(app, model, n) {
+    const recent = app.recentDrawsOf(app.historyOf(gaia.id));
+    if (recent.length === 0) return;
+    app.showRecent(gaia.id, recent[n % recent.length]);
+    model.change({ current: model.used.at(-1 - (n % recent.length)) });
+  },
+  update(app, model) {
+    app.updateResult(gaia);
+    model.edit((setup) => ({ ok: true, setup }));
+  },
+  redraw(app, model) {
+    const target = { key: "faction", seat: 1 };
+    app.redrawInResult(gaia, target);
+    model.edit((setup) => redraw(gaia, setup, target));
+  },
+  choose(app, model, n) {
+    const choice = [{ key: "faction", seat: 1, index: 0 }, FACTIONS[n % FACTIONS.length]];
+    app.chooseInResult(gaia, ...choice);
+    model.edit((setup) => choose(gaia, setup, ...choice));
+  },
+  turn(app, model, n) {
+    app.editByHand(gaia.id, (result) => rotateSector(result, n % 7));
+    if (model.setup) model.change({}, rotateSector(model.setup, n % 7));
   },
 };
 
 function expectNothingLost(app, model) {
-  const record = app.recordOf(gaia.id);
-  expect(record.choices).toMatchObject({
-    playerCount: model.now.players,
-    excludedComponentIds: model.now.excluded,
-  });
-  expect(withoutStamp(app.currentOf(record))).toEqual(model.setup);
-  expect(record.draws.slice(-20).map(withoutStamp)).toEqual(model.draws.slice(-20));
-  expect(record.changes).toHaveLength(model.past.length);
+  const history = app.historyOf(gaia.id);
+  const { playerCount, excludedComponentIds, disabledExpansionIds } = history.choices;
+  expect([playerCount, [...excludedComponentIds].sort(), disabledExpansionIds]).toEqual([
+    model.now.players,
+    model.now.excluded,
+    [],
+  ]);
+  expect(withoutStamp(app.currentOf(history))).toEqual(model.setup);
+  expect(history.draws.slice(-20).map(withoutStamp)).toEqual(
+    model.used.slice(-20).map((index) => model.draws[index])
+  );
+  expect(history.undoSteps).toHaveLength(model.past.length);
 }
 
 const steps = fc.array(
@@ -97,7 +143,7 @@ const steps = fc.array(
   { minLength: 20, maxLength: 90, size: "max" }
 );
 
-test("no run of changes, Undo, restarts, failed writes and a second tab loses anything", async () => {
+test("no run of changes, Undo, restarts, failed writes and a second tab loses anything or changes a choice", async () => {
   const property = fc.asyncProperty(steps, async (run) => {
     const stored = {};
     const model = new Model();
@@ -121,7 +167,7 @@ test("no run of changes, Undo, restarts, failed writes and a second tab loses an
       }
       const isNewToIt =
         isBlind &&
-        app.recordOf(gaia.id).choices.excludedComponentIds.includes(FACTIONS[n % 5]) ===
+        app.historyOf(gaia.id).choices.excludedComponentIds.includes(FACTIONS[n % 5]) ===
           model.now.excluded.includes(FACTIONS[n % 5]);
       if (isBlind && !isNewToIt) await app.loadEntries();
       ACTIONS[action](app, model, n);
@@ -133,13 +179,4 @@ test("no run of changes, Undo, restarts, failed writes and a second tab loses an
     expectNothingLost(await opened(stored), model);
   });
   await fc.assert(property, { seed: 1, numRuns: 12 });
-});
-
-test("Undo returns to a draw that has since left the list of recent ones", async () => {
-  const app = await opened();
-  for (let seed = 1; seed <= 20; seed++) app.randomize(gaia, seed);
-  app.bringBack(gaia, app.recordOf(gaia.id).draws[0]);
-  app.randomize(gaia, 21);
-  expect(app.undo(gaia.id)).toBe("draw");
-  expect(app.currentOf(app.recordOf(gaia.id)).seed).toBe(1);
 });

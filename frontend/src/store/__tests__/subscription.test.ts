@@ -55,7 +55,7 @@ test("the result is saved before the interstitial, and the count resets even if 
   const app = await started();
   const seedsSavedAtAds = [];
   jest.spyOn(app.ads, "showInterstitial").mockImplementation(async () => {
-    seedsSavedAtAds.push(JSON.parse(app.stored["state/2/game/scythe"]).draws.at(-1).seed);
+    seedsSavedAtAds.push(JSON.parse(app.stored["state/3/game/scythe"]).draws.at(-1).seed);
     throw new Error("No ad");
   });
   for (let seed = 1; seed <= 11; seed++) {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { builtInGame } from "../../__tests__/builtInGame";
-import { searchGames } from "../search";
+import { searchComponents, searchGames } from "../search";
 import { parseSeed } from "../seeds";
 
 const games = [
@@ -83,4 +83,32 @@ test.each([
   for (const query of queries) {
     expect([query, searchGames(catalogue, query).map((game) => game.id)]).toEqual([query, [id]]);
   }
+});
+
+const found = (gameId, query) => {
+  const game = builtInGame(gameId);
+  return searchComponents(game, game.components, query);
+};
+
+test.each([
+  ["gaia-project", "type", "roundBooster", ["booster", "부스터"]],
+  ["gaia-project", "expansionId", "lost-fleet", ["lost fleet", "잃어버린 함대"]],
+  ["dune-imperium", "type", "leader", ["leaders"]],
+  ["spirit-island", "expansionId", "jagged-earth", ["jagged earth"]],
+])("in %s, a search finds all whose %s is %s", (gameId, field, value, queries) => {
+  const wanted = builtInGame(gameId).components.filter((one) => one[field] === value);
+  expect(wanted.length).toBeGreaterThan(1);
+  for (const query of queries) expect(found(gameId, query)).toEqual(expect.arrayContaining(wanted));
+});
+
+test.each([
+  ["spirit-island", "Board B", "Board B"],
+  ["unmatched", "jekyll and hyde", "Jekyll & Hyde"],
+])("in %s, %p finds only %p", (gameId, query, name) => {
+  expect(found(gameId, query).map((one) => one.name)).toEqual([name]);
+});
+
+test('"and" finds an expansion with "&"', () => {
+  expect(searchGames([builtInGame("unmatched")], "cobble and fog")).toHaveLength(1);
+  expect(found("unmatched", "cobble and fog").map(({ name }) => name)).toContain("Dracula");
 });
