@@ -1,4 +1,5 @@
-import { edit, type Entry, storedTexts, useStorage, valueOf } from "../storage/entries";
+import { edit, type Entry, storedTexts, valueOf } from "../storage/entries";
+import { useInFocus } from "../storage/useInFocus";
 import {
   type GameHistory,
   type UndoStep,
@@ -29,7 +30,7 @@ export function historyOf(gameId: string): GameHistory {
 }
 
 export function useHistory<T>(gameId: string, select: (history: GameHistory) => T): T {
-  return useStorage(() => select(historyOf(gameId)));
+  return useInFocus(() => select(historyOf(gameId)));
 }
 
 export function newId(): string {
