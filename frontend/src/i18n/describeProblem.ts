@@ -12,7 +12,10 @@ export function describeProblem(problem: Problem, game: Game, words: Words): str
     case "notEnoughGroups":
       return t("problem.notEnoughGroups", { ...values, group: words.term(game, problem.group) });
     case "noLegalDeal":
-      return t(`problem.rule.${problem.rule}`, t("problem.rule.other", values), values);
+      return t(
+        [`problem.rule.${problem.rule}` as "problem.rule.other", "problem.rule.other"],
+        values
+      );
     default:
       return t(`problem.${problem.kind}`, values);
   }

@@ -7,7 +7,7 @@ import {
   type Note,
   pileTitleOf,
 } from "@randomizer/engine";
-import type { TFunction } from "i18next";
+import type { ParseKeys, TFunction } from "i18next";
 import memoize from "lodash/memoize";
 import { createContext, useContext } from "react";
 import { i18n, type Language } from "./index";
@@ -15,7 +15,8 @@ import { i18n, type Language } from "./index";
 /** The app's strings and the catalogue's texts in one language. Missing Korean falls back to English. */
 export interface Words {
   language: Language;
-  t: TFunction;
+  /** Of several keys, it takes the first that there is a string for. */
+  t(key: ParseKeys | ParseKeys[], values?: { count?: number; [name: string]: unknown }): string;
   title(game: Listing): string;
   name(label: Label): string;
   nameOfId(game: Game, componentId: string): string;
@@ -35,6 +36,19 @@ const NUMBER_AND_UNIT =
 
 const keepUnits = memoize((text: string) => text.replace(NUMBER_AND_UNIT, "$1$2\u00a0"));
 
+/** Finding a string costs more than the text that shows it, so each is found only once. */
+function remembering(translate: TFunction): Words["t"] {
+  const templateOf = memoize(
+    (key: ParseKeys | ParseKeys[], count?: number) =>
+      translate(key, { count, skipInterpolation: true }),
+    (key, count) => `${key} ${count}`
+  );
+  return (key, values) => {
+    const template = templateOf(key, values?.count);
+    return values ? i18n.services.interpolator.interpolate(template, values, "", {}) : template;
+  };
+}
+
 export function wordsIn(
   language: Language,
   translate: TFunction = i18n.getFixedT(language)
@@ -42,10 +56,7 @@ export function wordsIn(
   const pick = (english: string, korean: string): string =>
     (language === "ko" && korean) || english;
   const name = (label: Label): string => keepUnits(pick(label.name, label.nameKo));
-  // Most strings have no values, and a look-up costs more than the text that shows it.
-  const plain = memoize(translate as (key: string) => string);
-  const t = ((key: never, ...values: [never]) =>
-    values.length > 0 ? translate(key, ...values) : plain(key)) as unknown as TFunction;
+  const t = remembering(translate);
   return {
     language,
     t,
