@@ -56,6 +56,8 @@ export function useGrowth(rows: readonly ListRow[], firstCount: number): Growth 
     offset: 0,
     ahead: 0,
   });
+  /** How many rows filled the view after the last restart. The next one most likely needs as many. */
+  const screenful = useRef<number | undefined>(firstCount);
 
   const showsAll = useShowsAllRows();
   const count = showsAll ? rows.length : grown.count;
@@ -87,6 +89,7 @@ export function useGrowth(rows: readonly ListRow[], firstCount: number): Growth 
     if (bottom < wanted && count < rows.length) return setGrown({ count: count + ROWS_PER_STEP });
 
     if (target && targetIndex >= 0) {
+      screenful.current = screenful.current ?? count;
       const needed = bottom < offset + height && offset > 0 ? offset + height : undefined;
       if (needed !== minHeight)
         return setRoom(needed ? { key: target, height: needed } : undefined);
@@ -131,7 +134,11 @@ export function useGrowth(rows: readonly ListRow[], firstCount: number): Growth 
     view,
     handle: {
       jumpTo: (key) => aimAt(key, (now) => Math.max(now, indexOf(key) + ROWS_PER_STEP)),
-      restartAt: (key) => aimAt(key, () => firstCount),
+      restartAt(key) {
+        const likelyCount = screenful.current ?? firstCount;
+        screenful.current = undefined;
+        aimAt(key, () => likelyCount);
+      },
     },
     scrollProps: {
       ref: scroller,

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import isEqual from "lodash/isEqual";
+import { memo, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from "react-native";
 import { useWords } from "../../i18n/words";
 import { GUTTER, themedStyles } from "../../theme/theme";
@@ -17,7 +18,8 @@ interface Props {
   onJump: (rowKey: string) => void;
 }
 
-export function JumpChips({ chips, onJump }: Props): ReactNode {
+// Every draw brings new chips with the same words, so they are compared by value.
+export const JumpChips = memo(function JumpChips({ chips, onJump }: Props): ReactNode {
   const { t } = useWords();
   const styles = useStyles();
   const currentKey = useListView(
@@ -57,7 +59,7 @@ export function JumpChips({ chips, onJump }: Props): ReactNode {
       </ScrollView>
     </View>
   );
-}
+}, isEqual);
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.page },

@@ -70,6 +70,7 @@ export function ResultPage(props: Props): ReactNode {
   const panes = panesFor(isPrinting ? PAPER_WIDTH : windowWidth, hasMap);
   const [listSpace, seatsSpace] = [useSpace(panes.listWidth), useSpace(panes.seatsWidth)];
 
+  const jumpTo = (key: string): void => list.current?.jumpTo(key);
   const layOutButton = <LayOutButton onPress={onLayOut} />;
   const map = setup && hasMap && (
     <GameMap
@@ -133,7 +134,7 @@ export function ResultPage(props: Props): ReactNode {
         title: upperFirst(words.name(section.title)),
       })),
     ];
-    const chipBar = <JumpChips chips={chips} onJump={(key) => list.current?.jumpTo(key)} />;
+    const chipBar = <JumpChips chips={chips} onJump={jumpTo} />;
     return [
       { key: RESULT_TOP, node: overview, isAnchor: true },
       { key: "actions", node: notesAndActions },
@@ -154,7 +155,7 @@ export function ResultPage(props: Props): ReactNode {
             { key: PAGE_TOP, node: heading, isAnchor: true },
             ...(setup ? resultRows(setup) : []),
           ]}
-          firstCount={3}
+          firstCount={4}
           floating={floating}
           contentStyle={[styles.content, { maxWidth: panes.listWidth }]}
         />

@@ -67,8 +67,9 @@ function Exclusions({ game, firstGroup }: { game: Game; firstGroup?: string }): 
   const shortages = explainShortages(game, settings);
 
   const rows = groups.flatMap(({ type, members }): ListRow[] => {
-    const { isOpen = startsOpen || type === firstGroup, firstIds } = touched.get(type) ?? untouched;
-    const isFirst = ({ component }: Excludable): boolean => firstIds.includes(component.id);
+    const state = touched.get(type) ?? untouched;
+    const isOpen = state.isOpen ?? (startsOpen || type === firstGroup);
+    const isFirst = ({ component }: Excludable): boolean => state.firstIds.includes(component.id);
     const listed = [
       ...members.filter(isFirst),
       ...members.filter((one) => isOpen && !isFirst(one)),
