@@ -31,6 +31,39 @@
       #root {
         display: flex;
       }
+
+      /* Plain texts and buttons lay out as React Native's do. Any class overrides these. */
+      :where([dir="auto"], button) {
+        position: relative;
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where([dir="auto"]) {
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(button) {
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        margin: 0;
+        padding: 0;
+        background: none;
+        -webkit-tap-highlight-color: transparent;
+      }
+      button:enabled {
+        cursor: pointer;
+      }
+      [data-feedback="fade"]:enabled:active {
+        opacity: 0.6;
+      }
+      [data-feedback="shrink"]:enabled:active {
+        transform: scale(0.96);
+      }
+
       /* A screen under another keeps its layout and scroll position, and is not painted. */
       [data-covered] {
         content-visibility: hidden;

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { Fragment, type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { OverlayContext, type OverlayControls } from "../components/ui/Overlay";
-import { OUT_OF_REACH } from "../components/ui/platformProps";
 import { noteOverlay } from "../store/messages";
+
+/** A browser keeps its screen reader in a modal dialog by itself. Android does not. */
+const MUST_HIDE_SCREEN = Platform.OS !== "web";
 
 /** Shows a screen's sheet or dialog over it. Back closes that first, and so does leaving. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
@@ -34,7 +36,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <OverlayContext value={controls}>
-      <View collapsable={false} style={styles.screen} {...(isOpen && OUT_OF_REACH)}>
+      <View collapsable={false} style={styles.screen} aria-hidden={isOpen && MUST_HIDE_SCREEN}>
         {children}
       </View>
       {shown && <Fragment key={shown.key}>{shown.overlay}</Fragment>}

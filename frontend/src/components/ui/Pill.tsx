@@ -19,7 +19,7 @@ export function Pill({ label, main, busy, style, ...props }: PillProps): ReactNo
     <Tappable
       aria-busy={busy}
       {...props}
-      pressedStyle={styles.pressed}
+      feedback="shrink"
       style={[styles.pill, main ? styles.main : styles.outlined, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
@@ -46,6 +46,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundImage: `linear-gradient(to right, ${colors.fillStart}, ${colors.fillEnd})`,
   },
   outlined: { borderWidth: 1, borderColor: colors.outline },
-  pressed: { transform: [{ scale: 0.96 }] },
   label: { flexShrink: 1, textAlign: "center" },
 }));

@@ -43,8 +43,8 @@ export function Sheet({ title, subtitle, leading, isTall, children }: Props): Re
         {children}
       </View>
       <Tappable
-        role="none"
-        accessible={false}
+        aria-hidden
+        feedback="none"
         tabIndex={-1}
         onPress={close}
         style={StyleSheet.absoluteFill}

@@ -5,9 +5,16 @@ export function useDialogFocus(onClose: () => void): RefObject<HTMLElement | nul
   const view = useRef<HTMLElement>(null);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => {
-    if (!view.current?.contains(document.activeElement))
-      view.current?.focus({ preventScroll: true });
-    return () => opener?.focus({ preventScroll: true });
+    function holdFocus(): void {
+      if (!view.current?.contains(document.activeElement))
+        view.current?.focus({ preventScroll: true });
+    }
+    holdFocus();
+    addEventListener("focusin", holdFocus);
+    return () => {
+      removeEventListener("focusin", holdFocus);
+      opener?.focus({ preventScroll: true });
+    };
   }, [opener]);
   useEffect(() => {
     const closeOnEscape = ({ key }: KeyboardEvent): unknown => key === "Escape" && onClose();
