@@ -1,7 +1,6 @@
 import type { Game, MapDescription, MapTile } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { AppText } from "../../components/ui/AppText";
 import { Sheet, SheetBody } from "../../components/ui/Sheet";
 import { useWords } from "../../i18n/words";
@@ -9,6 +8,7 @@ import { space, tileColors, type TileKind } from "./colors";
 import { frameAround, pathOf, tilesOf } from "./geometry";
 import { PLANET_TYPES } from "./lettering";
 import { Numbers, Planets, Ship, TopArrows } from "./marks";
+import { Path, Svg } from "./svg";
 
 const ORIGIN = { x: 0, y: 0 };
 const ONE_HEX = "-11 -11 22 22";

@@ -1,7 +1,6 @@
 import { describeMap, findClashes, type Setup } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Path } from "react-native-svg";
 import { AppText } from "../../components/ui/AppText";
 import { useWords } from "../../i18n/words";
 import { GUTTER } from "../../theme/theme";
@@ -11,6 +10,7 @@ import { CAPTION_HEIGHT, MapCaption } from "./MapCaption";
 import { describeClashes } from "./mapWords";
 import { Outline } from "./marks";
 import { StarMap } from "./StarMap";
+import { Path } from "./svg";
 import type { TileStep } from "./tileSteps";
 import { TileTarget } from "./TileTarget";
 

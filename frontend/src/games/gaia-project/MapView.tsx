@@ -8,7 +8,8 @@ import {
   rotateSector,
   type Setup,
 } from "@randomizer/engine";
-import { type ReactNode, useState } from "react";
+import isEqual from "lodash/isEqual";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/ui/IconButton";
 import { useOverlay } from "../../components/ui/Overlay";
@@ -45,7 +46,7 @@ interface Props {
 }
 
 /** The map with its controls. It fills the height that its parent leaves. */
-export function MapView({
+export const MapView = memo(function MapView({
   game,
   setup,
   width,
@@ -153,6 +154,16 @@ export function MapView({
       </View>
     </>
   );
+}, hasSameMap);
+
+/** Most edits leave the map as it was. */
+function hasSameMap(before: Props, after: Props): boolean {
+  const shownOf = ({ setup, changes, action: _, ...rest }: Props): object => ({
+    ...rest,
+    setup: { ...setup, sections: [], seats: [], turnOrder: [], edits: [] },
+    changes: changes.filter(({ key }) => key === MAP_KEY),
+  });
+  return before.action === after.action && isEqual(shownOf(before), shownOf(after));
 }
 
 const styles = StyleSheet.create({

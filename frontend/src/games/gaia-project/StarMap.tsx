@@ -1,11 +1,11 @@
 import type { Clash, MapDescription, MapTile, NumberedTile } from "@randomizer/engine";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { space, tileColors, type TileKind } from "./colors";
 import { centerOf, type Frame, pathOf, tilesOf, type TilePaths } from "./geometry";
 import { PLANET_TYPES } from "./lettering";
 import { ClashRings, Numbers, Planets, Ship, TopArrows } from "./marks";
+import { Path, Svg } from "./svg";
 
 interface Props {
   map: MapDescription;

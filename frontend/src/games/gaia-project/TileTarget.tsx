@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { type GestureResponderEvent, Platform } from "react-native";
-import { Path } from "react-native-svg";
+import type { GestureResponderEvent } from "react-native";
 import { isStrayTap } from "../../components/ui/strayTaps";
+import { Path } from "./svg";
 
 interface Props {
   /** Its place among the map's tiles. A sector's is its position. */
@@ -19,8 +19,5 @@ export function TileTarget({ index, ground, onTap }: Props): ReactNode {
   const tap = (event: GestureResponderEvent): void => {
     if (!isStrayTap(controlIdOf(index), event)) onTap(index);
   };
-  // On the web, `onPress` would hand responder props to a DOM node that does not know them.
-  const handler: object =
-    Platform.OS === "web" ? { onClick: tap, onPress: null } : { onPress: tap };
-  return <Path testID={`target-${index}`} d={ground} fill="black" fillOpacity={0} {...handler} />;
+  return <Path testID={`target-${index}`} d={ground} fill="black" fillOpacity={0} onPress={tap} />;
 }

@@ -36,8 +36,12 @@ export function centerOf([q, r]: Hex, tilt: number): Point {
   return tilt === 0 ? center : turned(center, tilt);
 }
 
+function rounded(value: number): number {
+  return Math.round(10 * value) / 10;
+}
+
 export function textOf({ x, y }: Point): string {
-  return `${Math.round(10 * x) / 10} ${Math.round(10 * y) / 10}`;
+  return `${rounded(x)} ${rounded(y)}`;
 }
 
 export function tilesOf({ sectors, interspaces, deepSpace }: MapDescription): MapTile[] {
@@ -66,53 +70,58 @@ export interface TilePaths {
 /** How far a rim's corner lies from the edge's, as a share of a hex's radius. */
 const RIM_INSET = 0.15;
 
-// A map has at most 28 tile places, and they never move.
-const pathsByPlace = new Map<string, TilePaths>();
+// Tiles come in a few shapes, and each is traced once, from the centre of its first hex.
+const pathsByShape = new Map<string, TilePaths>();
 
 export function pathOf(tiles: readonly MapTile[], part: keyof TilePaths, tilt: number): string {
   return tiles
     .map(({ hexes }) => {
-      const place = `${tilt} ${hexes.length} ${hexes[0]} ${hexes[1]} ${hexes[2]}`;
-      const paths = pathsByPlace.get(place) ?? tracePaths(hexes, tilt);
-      pathsByPlace.set(place, paths);
-      return paths[part];
+      const [first = [0, 0]] = hexes;
+      const fromFirst = ([q, r]: Hex): Hex => [q - first[0], r - first[1]];
+      const shape = `${tilt} ${hexes.length} ${hexes.slice(1, 3).map(fromFirst)}`;
+      const paths = pathsByShape.get(shape) ?? tracePaths(hexes.map(fromFirst), tilt);
+      pathsByShape.set(shape, paths);
+      return `M${textOf(centerOf(first, tilt))}${paths[part]}`;
     })
     .join("");
 }
 
 function tracePaths(hexes: readonly Hex[], tilt: number): TilePaths {
-  const numberOf = (q: number, r: number): number => 100 * q + r;
-  const covered = new Set(hexes.map(([q, r]) => numberOf(q, r)));
+  const covered = new Set(hexes.map(String));
   const corners = EDGES.map(({ corner }) => turned(corner, tilt));
-  // Every hex has one shape, so only its first corner is written out.
-  const outline = corners
-    .slice(1)
-    .map((corner, index) =>
-      textOf({ x: corner.x - (corners[index]?.x ?? 0), y: corner.y - (corners[index]?.y ?? 0) })
-    )
-    .join(" ");
-
-  const paths = { ground: "", edge: "", rim: "" };
+  const [grounds, edges, rims]: [Point[][], Point[][], Point[][]] = [[], [], []];
   for (const [q, r] of hexes) {
     const center = centerOf([q, r], tilt);
-    const cornerAt = (index: number): Point => {
-      const { x, y } = corners[index % 6] ?? center;
-      return { x: center.x + x, y: center.y + y };
-    };
-    const isEdge = EDGES.map(({ beyond: [dq, dr] }) => !covered.has(numberOf(q + dq, r + dr)));
-    paths.ground += `M${textOf(cornerAt(0))}l${outline}z`;
+    const outline = corners.map(({ x, y }) => ({ x: center.x + x, y: center.y + y }));
+    const isEdge = EDGES.map(({ beyond: [dq, dr] }) => !covered.has(String([q + dq, r + dr])));
+    grounds.push(outline);
     EDGES.forEach(({ beyond: [dq, dr] }, index) => {
       if (!isEdge[index]) return;
       const outside = centerOf([q + dq, r + dr], tilt);
       // An outer corner moves toward its hex, and an inner one away from the hex that is missing.
-      const inset = (corner: Point, isOuter?: boolean): string =>
-        textOf(isOuter ? toward(corner, center, RIM_INSET) : toward(corner, outside, -RIM_INSET));
-      const [from, to] = [cornerAt(index), cornerAt(index + 1)];
-      paths.edge += `M${textOf(from)}L${textOf(to)}`;
-      paths.rim += `M${inset(from, isEdge.at(index - 1))}L${inset(to, isEdge[(index + 1) % 6])}`;
+      const inset = (corner: Point, isOuter?: boolean): Point =>
+        isOuter ? toward(corner, center, RIM_INSET) : toward(corner, outside, -RIM_INSET);
+      const [from = center, to = center] = [outline[index], outline[(index + 1) % 6]];
+      edges.push([from, to]);
+      rims.push([inset(from, isEdge.at(index - 1)), inset(to, isEdge[(index + 1) % 6])]);
     });
   }
-  return paths;
+  return {
+    ground: relativePath(grounds.map((outline) => [...outline, ...outline.slice(0, 1)])),
+    edge: relativePath(edges),
+    rim: relativePath(rims),
+  };
+}
+
+/** Lines as steps from the origin. Points are rounded first, so that no error adds up. */
+function relativePath(lines: readonly Point[][]): string {
+  let pen: Point = { x: 0, y: 0 };
+  function stepTo({ x, y }: Point): string {
+    const from = pen;
+    pen = { x: rounded(x), y: rounded(y) };
+    return textOf({ x: pen.x - from.x, y: pen.y - from.y });
+  }
+  return lines.map((points) => `m${points.map(stepTo).join(" ")}`).join("");
 }
 
 function toward(from: Point, to: Point, share: number): Point {

@@ -1,9 +1,9 @@
 import type { PlanetType } from "@randomizer/engine";
 import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 import { planetColors, shipColors, space } from "./colors";
 import { type Point, textOf, turned } from "./geometry";
 import { DIGITS, PLANET_LETTERS, SHIP_LETTERS } from "./lettering";
+import { Path } from "./svg";
 
 // A map has over 100 marks. A few long paths draw far faster than a shape and a text for each, so
 // all marks of a kind are one path. Each shape starts from the centre of a hex of radius 10.
