@@ -127,8 +127,9 @@ test("Lay it out steps through every tile with its side and turn", async ({ page
     const turn = rotation ? `Turned ${rotation * 60}° clockwise` : "Upright";
     await expectStep(`Sector ${sectorId.slice(7, 9)}`, `${side} number up${turn}`);
   }
-  for (const _ of interspaces) await expectStep("Interspace tile");
-  for (const _ of deepSpace) await expectStep("Deep space tile", "number up");
+  for (let left = interspaces.length; left > 0; left--) await expectStep("Interspace tile");
+  for (let left = deepSpace.length; left > 0; left--)
+    await expectStep("Deep space tile", "number up");
   await expectStep("Standard tech");
 });
 
