@@ -6,7 +6,7 @@ const NIGHT = "#0e0e13";
 const config: ExpoConfig = {
   name: "Setup Randomizer",
   slug: "board-game-setup-randomizer",
-  version: "2.0.0",
+  version: "3.0.0",
   scheme: "setuprandomizer",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
