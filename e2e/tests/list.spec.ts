@@ -83,9 +83,10 @@ test("printing gives the whole result on white, without the controls or the ad",
 }) => {
   await page.emulateMedia({ colorScheme: "dark" });
   await drawForFour(app, "gaia-project");
-  await page.evaluate(() => dispatchEvent(new Event("beforeprint")));
-  await page.emulateMedia({ media: "print" });
+  const pages = String(await page.pdf({ format: "A4" })).match(/\/Type \/Page\b/g);
+  expect(pages.length).toBeGreaterThanOrEqual(3);
 
+  await page.emulateMedia({ media: "print" });
   const last = page.getByRole("heading", { name: "Terraforming order" });
   await expect(last).toHaveCSS("color", /rgb\(\d\d?, \d\d?, \d\d?\)/);
   await expect(page.locator("body")).toHaveCSS("background-color", "rgb(255, 255, 255)");
@@ -95,6 +96,5 @@ test("printing gives the whole result on white, without the controls or the ad",
   ).toHaveCount(0);
 
   await page.emulateMedia({ media: "screen" });
-  await page.evaluate(() => dispatchEvent(new Event("afterprint")));
   await expect(app.button("Randomize")).toBeInViewport();
 });

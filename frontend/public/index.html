@@ -86,9 +86,14 @@
         }
         [data-testid="list"] > * {
           display: block !important;
+          margin: auto !important;
         }
         [data-testid="list"] > * > * {
           break-inside: avoid;
+        }
+        /* A heading stays with the cards under it. */
+        [data-testid="list"] > * > :not(:has(button)) {
+          break-after: avoid;
         }
         :is([data-screen-only], [data-covered], #frame) {
           display: none !important;

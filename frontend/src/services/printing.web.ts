@@ -2,15 +2,17 @@ import { useEffect, useState } from "react";
 import { flushSync } from "react-dom";
 
 export function useIsPrinting(): boolean {
-  const [isPrinting, setIsPrinting] = useState(false);
+  const [hasJob, setHasJob] = useState(false);
+  // Within one job, Chromium switches the medium back and forth.
+  const [isOnPaper, setIsOnPaper] = useState(false);
   useEffect(() => {
     const listening = new AbortController();
+    const paper = matchMedia("print");
     // The browser lays the page out as soon as the event is over, so React cannot wait.
-    const set = (value: boolean): void => flushSync(() => setIsPrinting(value));
-    addEventListener("beforeprint", () => set(true), listening);
-    addEventListener("afterprint", () => set(false), listening);
-    matchMedia("print").addEventListener("change", ({ matches }) => set(matches), listening);
+    addEventListener("beforeprint", () => flushSync(() => setHasJob(true)), listening);
+    addEventListener("afterprint", () => setHasJob(false), listening);
+    paper.addEventListener("change", () => flushSync(() => setIsOnPaper(paper.matches)), listening);
     return () => listening.abort();
   }, []);
-  return isPrinting;
+  return hasJob || isOnPaper;
 }
