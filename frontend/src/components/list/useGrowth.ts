@@ -123,6 +123,11 @@ export function useGrowth(rows: readonly ListRow[], firstCount: number): Growth 
     update();
   }
 
+  /** A scroll can only go as far as the rows that are there when it starts. */
+  function expectScroll(): void {
+    if (reader.current.ahead < AHEAD.scrolling) readAhead(AHEAD.scrolling);
+  }
+
   function aimAt(target: string, from: (count: number) => number): void {
     Object.assign(reader.current, { target, ahead: 0 });
     setGrown((now) => ({ count: from(now.count) }));
@@ -148,7 +153,8 @@ export function useGrowth(rows: readonly ListRow[], firstCount: number): Growth 
         reader.current.target = undefined;
         readAhead(AHEAD.scrolling);
       },
-      onTouchMove: () => reader.current.ahead < AHEAD.scrolling && readAhead(AHEAD.scrolling),
+      onTouchMove: expectScroll,
+      onPointerMove: expectScroll,
       onScroll({ nativeEvent: { contentOffset } }) {
         const { offset, target } = reader.current;
         reader.current.offset = contentOffset.y;
