@@ -52,7 +52,7 @@ export function ComponentCard({
   // Beside a large picture there is room for words that read at arm's length.
   const isRoomy = isLine && pictureSize >= ROOMY_PICTURE;
   const [plain, bold] = NAME_VARIANTS[isRoomy ? "roomy" : shape];
-  const align = !isLine && styles.centered;
+  const align = !isLine && [styles.centered, shape === "tile" && styles.inset];
 
   const label = place ?? pile;
   const above = caption ?? (label && words.name(label));
@@ -140,16 +140,17 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     gap: 1,
     paddingVertical: 4,
-    paddingHorizontal: 3,
     borderRadius: 14,
   },
-  mark: { paddingVertical: 0, paddingHorizontal: 0 },
+  mark: { paddingVertical: 0 },
   poster: { gap: 4, paddingVertical: 10, paddingHorizontal: 8 },
   card: raisedOn(colors),
   roomy: { gap: 14, paddingVertical: 8, paddingHorizontal: 10 },
   changed: { boxShadow: `inset 0 0 0 2px ${colors.secondary}` },
   words: { flex: 1 },
-  centered: { alignSelf: "stretch", textAlign: "center" },
+  centered: { width: "100%", textAlign: "center" },
+  // The narrowest tile needs nearly all its width for one long word.
+  inset: { width: "92%", minWidth: 76 },
   badge: {
     position: "absolute",
     top: 0,

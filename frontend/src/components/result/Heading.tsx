@@ -5,7 +5,6 @@ import { GUTTER, TOUCH_SIZE } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Artwork } from "../ui/Artwork";
 import { IconButton } from "../ui/IconButton";
-import { SCREEN_ONLY } from "../ui/platformProps";
 import { type RedrawRequest, useResultContext } from "./resultContext";
 
 interface Props {
@@ -22,12 +21,12 @@ export function Heading({ title, hint, redraws, isChanged }: Props): ReactNode {
   const { onRedraw } = useResultContext();
   return (
     <View style={styles.heading}>
-      <View style={styles.words}>
+      <View style={[styles.words, hint ? styles.withHint : styles.alone]}>
         <AppText variant="heading" level={2} tone={isChanged ? "secondary" : "text"}>
           {title}
         </AppText>
         {Boolean(hint) && (
-          <AppText variant="caption" tone="quiet" style={styles.hint}>
+          <AppText variant="caption" tone="quiet">
             {hint}
           </AppText>
         )}
@@ -38,7 +37,6 @@ export function Heading({ title, hint, redraws, isChanged }: Props): ReactNode {
           tone={isChanged ? "secondary" : "primary"}
           label={t("redraw.named", { name: redraws.title })}
           onPress={() => onRedraw(redraws)}
-          {...SCREEN_ONLY}
         />
       )}
     </View>
@@ -77,12 +75,13 @@ const styles = StyleSheet.create({
     paddingRight: GUTTER - 10,
   },
   words: { flex: 1 },
-  hint: { paddingBottom: 9 },
+  alone: { paddingVertical: 9 },
+  withHint: { paddingBottom: 11 },
   subheading: {
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingBottom: 3,
+    paddingBottom: 2,
     paddingHorizontal: GUTTER,
   },
 });

@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** A map is about as tall as wide, and the rest takes about this much. More would only be empty. */
-const ROOM_BESIDES_MAP = 255;
+const ROOM_BESIDES_MAP = 228;
 
 /** A result's first screenful. A map takes whatever height the rest leaves it. */
 export function Overview({ panes, summary, picks, map }: Props): ReactNode {

@@ -60,10 +60,11 @@ interface Props {
 /** Shows a setup from its stored ids, and never draws again. */
 export function ResultPage(props: Props): ReactNode {
   const { game, setup, list, heading, notice, action, floating, changes = NO_CHANGES } = props;
-  const { onSelect, onCopySeed, onLayOut, onRedraw, onHandEdit } = props;
+  const { onSelect, onCopySeed, onLayOut } = props;
   const words = useWords();
   const { t } = words;
   const { isPrinting } = useTheme();
+  const { onRedraw, onHandEdit }: Partial<Props> = isPrinting ? {} : props;
   const { left, right } = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width - left - right;
   const hasMap = Boolean(setup?.mapLayout);
@@ -155,7 +156,7 @@ export function ResultPage(props: Props): ReactNode {
             { key: PAGE_TOP, node: heading, isAnchor: true },
             ...(setup ? resultRows(setup) : []),
           ]}
-          firstCount={4}
+          firstCount={5}
           floating={floating}
           contentStyle={[styles.content, { maxWidth: panes.listWidth }]}
         />
@@ -166,7 +167,7 @@ export function ResultPage(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: "row" },
-  content: { width: "100%", alignSelf: "center", paddingBottom: 8 },
+  content: { width: "100%", alignSelf: "center", paddingBottom: 4 },
   wrapping: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   wide: { flexGrow: 1 },
   actions: { maxWidth: "100%", paddingHorizontal: GUTTER - 8 },

@@ -7,7 +7,6 @@ import { useWords, type Words } from "../../i18n/words";
 import { raisedOn, themedStyles } from "../../theme/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
-import { SCREEN_ONLY } from "../ui/platformProps";
 import { Tappable } from "../ui/Tappable";
 import { isChanged, type RowContext } from "./blockRows";
 import { columnsFor, pictureSizeOf } from "./cells";
@@ -97,7 +96,7 @@ const SeatCard = memo(function SeatCard({ shown, name, pictureSize, changed }: S
         {onRedraw && first ? (
           <Tappable onPress={redraw} style={styles.header}>
             {titleText}
-            <View role="img" aria-label={words.t("redraw.one")} {...SCREEN_ONLY}>
+            <View role="img" aria-label={words.t("redraw.one")}>
               <Icon name="refresh" tone="primary" size={18} />
             </View>
           </Tappable>
@@ -131,7 +130,7 @@ const SeatCard = memo(function SeatCard({ shown, name, pictureSize, changed }: S
 }, isEqual);
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...raisedOn(colors), borderRadius: 14 },
+  card: { ...raisedOn(colors), paddingVertical: 1, borderRadius: 14 },
   starter: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   header: {
     flexDirection: "row",

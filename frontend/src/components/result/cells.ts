@@ -16,7 +16,7 @@ const SHAPES = {
   /** A picture above its name. */
   tile: { frame: 2, words: 80, picture: 40 },
   /** A tile with no card, in a row of places. */
-  mark: { frame: 0, words: 64, picture: 32 },
+  mark: { frame: 0, words: 64, picture: 28 },
   /** A seat's turn and name, with nothing dealt. */
   turn: { frame: 12, words: 70, picture: 0 },
   /** A large picture above its name and detail. */

@@ -15,6 +15,7 @@ import { IconButton } from "../../components/ui/IconButton";
 import { useOverlay } from "../../components/ui/Overlay";
 import { SCREEN_ONLY } from "../../components/ui/platformProps";
 import { TextButton } from "../../components/ui/TextButton";
+import { useTextScale } from "../../components/ui/TextScale";
 import { useWords } from "../../i18n/words";
 import { GUTTER } from "../../theme/theme";
 import { space } from "./colors";
@@ -30,7 +31,7 @@ import { TileTarget } from "./TileTarget";
 export type HandEdit = <T extends Setup>(setup: T) => T;
 
 /** Below this, the sectors cannot be told apart. */
-const LEAST_HEIGHT = 175;
+const LEAST_HEIGHT = 170;
 
 interface Props {
   game: Game;
@@ -61,6 +62,7 @@ export const MapView = memo(function MapView({
   const map = describeMap(setup);
   const clashes = findClashes(setup);
   const frame = frameAround(tilesOf(map), map.tilt);
+  const minHeight = LEAST_HEIGHT * useTextScale();
   const [height, setHeight] = useState(Infinity);
   const [lastTapped, setLastTapped] = useState<number>();
 
@@ -92,7 +94,7 @@ export const MapView = memo(function MapView({
     <>
       <View testID="map" role="group" aria-label={t("map.title")} style={styles.sky}>
         <View
-          style={styles.drawing}
+          style={[styles.drawing, { minHeight }]}
           // The height matters only where it makes the map narrower than its pane.
           onLayout={({ nativeEvent: { layout } }) =>
             setHeight(
@@ -173,7 +175,7 @@ const styles = StyleSheet.create({
     backgroundColor: space.void,
     userSelect: "none",
   },
-  drawing: { flexGrow: 1, minHeight: LEAST_HEIGHT },
+  drawing: { flexGrow: 1 },
   tools: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -67,7 +67,7 @@ export function StepList({ steps, current, onPick }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   run: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-  target: { maxWidth: "100%", justifyContent: "center" },
+  target: { maxWidth: "100%", justifyContent: "center", paddingVertical: 3 },
   step: {
     paddingVertical: 8,
     paddingHorizontal: 12,
