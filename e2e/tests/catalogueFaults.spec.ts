@@ -48,7 +48,8 @@ test("with a hanging server Retry shows progress, and Randomize does not wait fo
   await expect(app.text("No connection")).toBeVisible();
   server.set({ delayMs: 60_000 });
   await app.tap("Retry");
-  await expect.soft(app.button("Retry")).toHaveAttribute("aria-busy", "true", { timeout: 1000 });
+  const spinner = app.button("Retry").locator("[role=progressbar]");
+  await expect.soft(spinner).toBeVisible({ timeout: 1000 });
   server.set({});
   await app.randomize();
   await expect(app.text("You're offline")).toHaveCount(0);

@@ -52,6 +52,7 @@ test("a failed Restore moves no button, and its answer is in view on a small pho
   expect.soft(await places()).toEqual(before);
 
   await page.goto("/settings");
+  await app.button("Restore purchases").evaluate((button) => button.scrollIntoView(false));
   await app.tap("Restore purchases");
   await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
 });
