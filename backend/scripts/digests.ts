@@ -18,7 +18,7 @@ import {
 
 // This file also runs on Hermes, so it keeps to what the engine may use.
 
-/** Goes through every player count, with boxes, exclusions and options as the index says. */
+/** Goes through every player count, with expansions, exclusions and options as the index says. */
 function variedSettings(game: Game, index: number): SetupSettings {
   return settingsFor(game, {
     playerCount: game.minPlayers + (index % (game.maxPlayers - game.minPlayers + 1)),

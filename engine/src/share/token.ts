@@ -3,7 +3,7 @@ import { hashText } from "../random";
 import { packNumbers, unpackNumbers } from "./packing";
 
 export const MAX_TOKEN_LENGTH = 8192;
-export const NEWEST_FORMAT = 3;
+const NEWEST_FORMAT = 3;
 
 const SHORT_NAME_LENGTH = 5;
 

@@ -1,7 +1,7 @@
 import type { Hex, MapDescription, MapTile } from "@randomizer/engine";
 
 /** From a hex's centre to its corner, in the drawing's own units. */
-export const HEX_RADIUS = 10;
+const HEX_RADIUS = 10;
 const HALF_HEIGHT = (HEX_RADIUS * Math.sqrt(3)) / 2;
 
 export interface Point {

@@ -12,7 +12,8 @@ import { useWords } from "../../i18n/words";
 import { chooseInResult } from "../../store/results";
 import { GUTTER } from "../../theme/theme";
 import { searchComponents } from "../../utils/search";
-import { useEditor, useOpenedResult } from "./useEditing";
+import { useEditor } from "./useEditor";
+import { useOpenedResult } from "./useOpenedResult";
 
 /** A list no longer than this needs no search. */
 const MAX_WITHOUT_SEARCH = 8;

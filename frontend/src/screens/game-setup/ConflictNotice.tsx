@@ -8,7 +8,8 @@ import { useWords } from "../../i18n/words";
 import { useHistory } from "../../store/history/historyStore";
 import { isUnderLinkSettings, updateResult, useResult } from "../../store/results";
 import { GUTTER } from "../../theme/theme";
-import { useConflict, useEditor } from "./useEditing";
+import { useConflict } from "./useConflict";
+import { useEditor } from "./useEditor";
 
 /** Says when the result does not suit the controls, and offers to change either. */
 export function ConflictNotice({

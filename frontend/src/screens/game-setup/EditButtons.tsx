@@ -4,7 +4,7 @@ import { AppText } from "../../components/ui/AppText";
 import { Pill } from "../../components/ui/Pill";
 import { describeProblem } from "../../i18n/describeProblem";
 import { useWords } from "../../i18n/words";
-import { useEditor } from "./useEditing";
+import { useEditor } from "./useEditor";
 
 export type EditAction = { label: string } & (
   | { make: (game: Game) => Draw; /** Starts the message afterwards. */ preface?: string }

@@ -15,7 +15,7 @@ import { excludeFromResult, redrawInResult } from "../../store/results";
 import { ChooseSheet } from "./ChooseSheet";
 import { ConflictNotice } from "./ConflictNotice";
 import { type EditAction, EditButtons } from "./EditButtons";
-import { useEditableSetup } from "./useEditing";
+import { useEditableSetup } from "./useOpenedResult";
 
 /** A component's sheet, with the ways to change it. */
 export function EditComponentSheet({

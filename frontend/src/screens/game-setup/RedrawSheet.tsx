@@ -17,7 +17,7 @@ import { redrawInResult } from "../../store/results";
 import { ChooseSheet } from "./ChooseSheet";
 import { ConflictNotice } from "./ConflictNotice";
 import { type EditAction, EditButtons } from "./EditButtons";
-import { useEditableSetup } from "./useEditing";
+import { useEditableSetup } from "./useOpenedResult";
 
 /** The ways to redraw what stands under a heading, or in a seat. */
 export function RedrawSheet({ game, title, targets }: RedrawRequest & { game: Game }): ReactNode {

@@ -1,8 +1,8 @@
 import { type Choices, encodeShare, type Setup } from "@randomizer/engine";
 import isEqual from "lodash/isEqual";
 
-export const RECENT_DRAWS = 20;
-export const UNDO_DEPTH = 30;
+const RECENT_DRAWS = 20;
+const UNDO_DEPTH = 30;
 
 export interface SetupResult extends Setup {
   id: string;
