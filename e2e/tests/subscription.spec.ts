@@ -42,7 +42,8 @@ test("a failed Restore moves no button, and its answer is in view on a small pho
   page,
   app,
 }) => {
-  await page.setViewportSize({ width: 375, height: 667 });
+  // About what the browser's bars leave of 667.
+  await page.setViewportSize({ width: 375, height: 600 });
   await page.goto("/subscribe");
   await expect(app.text("$0.99")).toBeVisible();
   const places = () => Promise.all(["Subscribe", "Restore"].map((name) => topOf(app.button(name))));
@@ -52,7 +53,6 @@ test("a failed Restore moves no button, and its answer is in view on a small pho
   expect.soft(await places()).toEqual(before);
 
   await page.goto("/settings");
-  await app.button("Restore purchases").evaluate((button) => button.scrollIntoView(false));
   await app.tap("Restore purchases");
   await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
 });
