@@ -3,23 +3,20 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useWords } from "../../i18n/words";
 import { raisedOn, themedStyles } from "../../theme/theme";
+import type { TextVariant } from "../../theme/typography";
 import { AppText } from "../ui/AppText";
 import { Artwork } from "../ui/Artwork";
 import { Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
-import type { CardShape } from "./cells";
+import { type CardShape, LARGEST_PICTURE } from "./cells";
 import { CELL } from "./Columns";
 import { useResultContext } from "./resultContext";
 
-const ROOMY_PICTURE = 72;
 /** For a name that only describes, and for a real one. */
-const NAME_VARIANTS = {
-  tile: ["caption", "tag"],
-  mark: ["caption", "tag"],
-  line: ["caption", "label"],
-  poster: ["small", "label"],
-  roomy: ["body", "heading"],
-} as const;
+function nameVariantsOf(shape: CardShape, isLarge: boolean): [TextVariant, TextVariant] {
+  if (shape === "line") return isLarge ? ["body", "heading"] : ["caption", "label"];
+  return [isLarge ? "small" : "caption", shape === "poster" ? "label" : "tag"];
+}
 
 interface Props {
   shown: ShownComponent;
@@ -50,8 +47,9 @@ export function ComponentCard({
   const isLine = shape === "line";
   const isWordy = isLine || shape === "poster";
   // Beside a large picture there is room for words that read at arm's length.
-  const isRoomy = isLine && pictureSize >= ROOMY_PICTURE;
-  const [plain, bold] = NAME_VARIANTS[isRoomy ? "roomy" : shape];
+  const isLarge = pictureSize === LARGEST_PICTURE;
+  const [plain, bold] = nameVariantsOf(shape, isLarge);
+  const isOnPage = shape === "mark" || shape === "token";
   const align = !isLine && [styles.centered, shape === "tile" && styles.inset];
 
   const label = place ?? pile;
@@ -76,7 +74,7 @@ export function ComponentCard({
         {words.nameOfId(game, id)}
       </AppText>
       {Boolean(below) && (
-        <AppText variant={isRoomy ? "detail" : "caption"} tone="quiet" style={align}>
+        <AppText variant={isLarge && isLine ? "detail" : "caption"} tone="quiet" style={align}>
           {below}
         </AppText>
       )}
@@ -89,11 +87,11 @@ export function ComponentCard({
       onPress={() => onSelect(shown)}
       style={[
         isLine ? styles.line : styles.tile,
-        isRoomy && styles.roomy,
-        shape === "mark" && styles.mark,
+        isLarge && (isLine ? styles.largeLine : styles.largeTile),
+        isOnPage && styles.onPage,
         shape === "poster" && styles.poster,
         !isBare && CELL,
-        !isBare && shape !== "mark" && styles.card,
+        !isBare && !isOnPage && styles.card,
         isChanged && styles.changed,
       ]}
     >
@@ -142,10 +140,11 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 4,
     borderRadius: 14,
   },
-  mark: { paddingVertical: 0 },
+  largeTile: { gap: 4, paddingVertical: 8 },
+  onPage: { paddingVertical: 0 },
   poster: { gap: 4, paddingVertical: 10, paddingHorizontal: 8 },
   card: raisedOn(colors),
-  roomy: { gap: 14, paddingVertical: 8, paddingHorizontal: 10 },
+  largeLine: { gap: 14, paddingVertical: 8, paddingHorizontal: 10 },
   changed: { boxShadow: `inset 0 0 0 2px ${colors.secondary}` },
   words: { flex: 1 },
   centered: { width: "100%", textAlign: "center" },

@@ -19,7 +19,7 @@ import { CELL, Columns } from "./Columns";
 import { ComponentCard } from "./ComponentCard";
 import { Subheading } from "./Heading";
 
-/** A longer row on the table is one of small markers. */
+/** A longer row on the table is one of small tokens. */
 const MOST_TILES_ABREAST = 6;
 
 /** What turns a block into rows. */
@@ -63,7 +63,8 @@ function listRows(
 
 function gridRows(grid: Grid, context: RowContext): ReactNode[] {
   const { space, words, seatNames } = context;
-  const shape = grid.shape === "marks" || grid.columnCount > MOST_TILES_ABREAST ? "mark" : "tile";
+  const shape =
+    grid.shape === "marks" ? "mark" : grid.columnCount > MOST_TILES_ABREAST ? "token" : "tile";
   const strips = foldGrid(grid, mostColumns(space.isLarge ? "tile" : shape, space));
   return strips.flatMap(({ columnCount, labels, lines }) => [
     ...(labels ? [<Labels key="labels" labels={labels} columns={columnCount} />] : []),

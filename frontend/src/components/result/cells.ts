@@ -4,7 +4,7 @@ import { useTextScale } from "../ui/TextScale";
 export const CELL_GAP = 5;
 
 /** The server's bitmaps stay sharp up to this size. */
-const LARGEST_PICTURE = 84;
+export const LARGEST_PICTURE = 84;
 
 /**
  * Each shape of cell has one least width: a part for its picture and padding, and a part for its
@@ -16,7 +16,9 @@ const SHAPES = {
   /** A picture above its name. */
   tile: { frame: 2, words: 80, picture: 40 },
   /** A tile with no card, in a row of places. */
-  mark: { frame: 0, words: 64, picture: 28 },
+  mark: { frame: 0, words: 64, picture: 48 },
+  /** The same for a small token, which one word names. */
+  token: { frame: 0, words: 64, picture: 28 },
   /** A seat's turn and name, with nothing dealt. */
   turn: { frame: 12, words: 70, picture: 0 },
   /** A large picture above its name and detail. */
