@@ -15,6 +15,7 @@ async function capture(
   await page.goto(server.url);
   await prepare(page);
   await page.waitForTimeout(1000);
+  await page.evaluate("document.activeElement.blur()");
   await page.screenshot({ path: fromRoot(`docs/images/${name}.png`) });
 }
 
@@ -48,7 +49,7 @@ try {
   );
   await capture("lay-it-out", { colorScheme: "dark" }, async (page) => {
     await draw(page, "gaia-project", 2);
-    for (const name of ["Lay it out", "All steps", "Round scoring"])
+    for (const name of ["Lay it out", "All steps", "Standard tech"])
       await page.getByRole("button", { name, exact: true }).last().press("Enter");
   });
   await capture("arnak-korean", { locale: "ko-KR" }, (page) =>
