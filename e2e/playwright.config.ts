@@ -2,6 +2,13 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { launchOptions, PHONE } from "./support/chromium";
 
+/** A test's page lives too briefly to repay an emulated GPU, or compiling all its code ahead. */
+const QUICK_START = [
+  "--disable-gpu",
+  "--disable-software-rasterizer",
+  "--disable-blink-features=JavaScriptCompileHintsMagicRuntime",
+];
+
 export default defineConfig({
   testDir: "tests",
   fullyParallel: true,
@@ -14,7 +21,7 @@ export default defineConfig({
     ...PHONE,
     locale: "en-US",
     permissions: ["clipboard-read", "clipboard-write"],
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(QUICK_START),
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
   },

@@ -2,7 +2,8 @@ import { existsSync } from "node:fs";
 import { chromium, type LaunchOptions } from "@playwright/test";
 import which from "which";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell comes first, since it opens a new profile fastest. */
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** The `CHROMIUM` setting, else a browser on PATH, else Playwright's own if it is installed. */
 export function findChromium(): string | undefined {
@@ -14,8 +15,8 @@ export function findChromium(): string | undefined {
 /** A full Chromium loads its address bar's pages for every profile, at a second of CPU each. */
 const UNSEEN_UI = "WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess";
 
-export function launchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: [`--disable-features=${UNSEEN_UI}`] };
+export function launchOptions(flags: string[] = []): LaunchOptions {
+  return { executablePath: findChromium(), args: [`--disable-features=${UNSEEN_UI}`, ...flags] };
 }
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
