@@ -64,6 +64,11 @@ export class App {
   showAll = () =>
     this.page.setViewportSize({ width: this.page.viewportSize().width, height: 6000 });
 
+  async waitForAllRows() {
+    await expect(this.byId("list")).toBeVisible();
+    await expect(this.byId("list").getByTestId("rows-below")).toHaveCount(0);
+  }
+
   /** Scrolls to the end as a reader does, which mounts every row. */
   readToEnd = () =>
     this.byId("list").evaluate(async (list) => {
@@ -104,7 +109,7 @@ export class App {
     await this.showAll();
     const folded = this.byId("group").and(this.page.locator('[aria-expanded="false"]'));
     await expect(this.byId("group").first()).toBeVisible();
-    await expect(this.byId("rows-below")).toHaveCount(0);
+    await this.waitForAllRows();
     while (!(await this.byId(`exclude-${ids[0]}`).count())) await folded.first().press("Enter");
     for (const id of ids) await this.byId(`exclude-${id}`).press("Space");
     await this.page.setViewportSize(size);
@@ -156,7 +161,7 @@ export class App {
   /** The result as drawn, in terms that do not depend on the language. */
   async picture() {
     await this.showAll();
-    await expect(this.byId("rows-below")).toHaveCount(0);
+    await this.waitForAllRows();
     return this.byId("list").evaluate((root) => ({
       seed: /\d+/.exec(root.querySelector('[data-testid="seed"]').textContent)[0],
       pieces: [...root.querySelectorAll('[data-testid^="piece-"] img')]
