@@ -13,8 +13,8 @@ export default defineConfig({
   testDir: "tests",
   fullyParallel: true,
   forbidOnly: true,
-  // One more than the cores, since some tests wait out a timeout.
-  workers: availableParallelism() + 1,
+  // More than the cores, since some tests wait out a timeout.
+  workers: availableParallelism() + 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
